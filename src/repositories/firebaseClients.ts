@@ -1,0 +1,26 @@
+import { initializeApp, type FirebaseOptions } from 'firebase/app';
+import { initializeAuth, type Persistence } from 'firebase/auth';
+import { initializeFirestore } from 'firebase/firestore';
+import { getFunctions } from 'firebase/functions';
+
+import type { FirebaseClients } from '@/services/appServices';
+
+export interface FirebaseClientOptions {
+  firebaseOptions: FirebaseOptions & { apiKey: string };
+  functionsRegion: string;
+  authPersistence: Persistence;
+  /** For networks whose proxy buffers Firestore's streaming responses. */
+  forceLongPolling?: boolean;
+  /** Distinguishes several clients in one process. */
+  appName?: string;
+}
+
+export function createFirebaseClients(options: FirebaseClientOptions): FirebaseClients {
+  const app = initializeApp(options.firebaseOptions, options.appName);
+  return {
+    auth: initializeAuth(app, { persistence: options.authPersistence }),
+    firestore: initializeFirestore(app, { experimentalForceLongPolling: options.forceLongPolling }),
+    functions: getFunctions(app, options.functionsRegion),
+    tokenEndpointUrl: `https://securetoken.googleapis.com/v1/token?key=${options.firebaseOptions.apiKey}`,
+  };
+}
