@@ -1,0 +1,102 @@
+const androidPreset = require('jest-expo/android/jest-preset');
+const iosPreset = require('jest-expo/ios/jest-preset');
+
+// Set here, because a worker inherits its time zone and cannot change it from a test.
+process.env.TZ = 'Europe/Amsterdam';
+
+const SUPPORT = '<rootDir>/tests/support/jest';
+
+/** Packages that are published only as ES modules or as uncompiled source. */
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native(?!/babel-preset)',
+  '@react-navigation',
+  'standard-navigation',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@notifee',
+  '@shopify/flash-list',
+  'apns2',
+  'lucide-react-native',
+  'p-timeout',
+  'react-freeze',
+  'sonner-native',
+];
+
+const commonOptions = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(android|ios|dist|screenshots)/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
+};
+
+function createTransform(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, isServer: platform === 'web' };
+  return { '\\.m?[jt]sx?$': [`${SUPPORT}/transformer.js`, { caller }] };
+}
+
+const nodeOptions = {
+  ...commonOptions,
+  // Projects with the same id share a transform cache.
+  id: 'showday-node',
+  testEnvironment: 'node',
+  transform: createTransform('web'),
+};
+
+function createPhoneOptions(preset) {
+  const platform = preset.haste.defaultPlatform;
+  const { '\\.[jt]sx?$': sourceTransform, ...assetTransforms } = preset.transform;
+  return {
+    ...commonOptions,
+    id: `showday-${platform}`,
+    haste: preset.haste,
+    moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
+    moduleNameMapper: { ...preset.moduleNameMapper, ...commonOptions.moduleNameMapper },
+    resolver: `${SUPPORT}/phoneResolver.js`,
+    testEnvironment: `${SUPPORT}/phoneEnvironment.js`,
+    transform: { ...assetTransforms, ...createTransform(platform) },
+    setupFiles: [...preset.setupFiles, `${SUPPORT}/mockNativeLibraries.js`],
+    setupFilesAfterEnv: [`${SUPPORT}/setUpPhone.js`],
+  };
+}
+
+function createComponentProject(displayName, preset) {
+  const testMatch = ['<rootDir>/{src,dev,tests/support}/**/*.test.tsx'];
+  return { ...createPhoneOptions(preset), displayName, testMatch };
+}
+
+function createEmulatorProject(displayName, options, testPattern) {
+  return {
+    ...options,
+    displayName,
+    testMatch: [`<rootDir>/tests/${testPattern}`],
+    setupFilesAfterEnv: [...(options.setupFilesAfterEnv ?? []), `${SUPPORT}/setUpEmulators.js`],
+  };
+}
+
+const ACCEPTANCE_PATTERN = 'acceptance/**/*.test.tsx';
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '2GB',
+  projects: [
+    {
+      ...nodeOptions,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{src,functions/src,admin,dev,tests/support}/**/*.test.ts'],
+    },
+    createComponentProject('ios', iosPreset),
+    createComponentProject('android', androidPreset),
+    createEmulatorProject('emulator', nodeOptions, '{rules,functions,sync,admin}/**/*.test.ts'),
+    createEmulatorProject('acceptance-ios', createPhoneOptions(iosPreset), ACCEPTANCE_PATTERN),
+    createEmulatorProject(
+      'acceptance-android',
+      createPhoneOptions(androidPreset),
+      ACCEPTANCE_PATTERN,
+    ),
+    createEmulatorProject('browser', nodeOptions, 'browser/**/*.test.ts'),
+  ],
+};
