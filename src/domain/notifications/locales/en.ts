@@ -33,8 +33,7 @@ export const en = {
   describePrevious: (label: string, previous: string): string => `${label} was ${previous}`,
   describeReplaced: (label: string, previous: string, value: string): string =>
     `${label} was ${previous}, now ${value}`,
-  describeOtherUpdates: (count: number): string =>
-    count === 1 ? '+1 more update' : `+${count} more updates`,
+  moreUpdates: 'More updates in the app',
 };
 
 export type NotificationTexts = typeof en;

@@ -37,6 +37,5 @@ export const nl: NotificationTexts = {
   describeRemoved: (label) => `${label} verwijderd`,
   describePrevious: (label, previous) => `${label} was ${previous}`,
   describeReplaced: (label, previous, value) => `${label} was ${previous}, nu ${value}`,
-  describeOtherUpdates: (count) =>
-    count === 1 ? '+1 andere melding' : `+${count} andere meldingen`,
+  moreUpdates: 'Meer meldingen in de app',
 };
