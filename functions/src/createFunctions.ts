@@ -3,7 +3,8 @@ import { type GlobalOptions, setGlobalOptions } from 'firebase-functions/options
 
 import { DEFAULT_FUNCTIONS_REGION } from '../../src/domain/api/callables';
 import { createServerContext } from './core/serverContext';
-import { createCoreFunctions } from './coreFunctions';
+import { createCoreCallables } from './coreCallables';
+import { createCoreTriggers } from './coreTriggers';
 import type { FileStorage } from './media/fileStorage';
 import { createMediaFunctions } from './media/mediaFunctions';
 import { createNotificationFunctions } from './notifications/notificationFunctions';
@@ -25,7 +26,8 @@ export function createFunctions({
   const context = createServerContext(initializeApp());
 
   return {
-    ...createCoreFunctions(context),
+    ...createCoreCallables(context),
+    ...createCoreTriggers(context),
     ...createNotificationFunctions(context, pushSender),
     ...createMediaFunctions(context, fileStorage),
   };

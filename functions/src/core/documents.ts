@@ -1,8 +1,10 @@
+import { uniq } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import {
   type DocumentReference,
   type DocumentSnapshot,
   FieldValue,
+  type Transaction,
 } from 'firebase-admin/firestore';
 import { HttpsError } from 'firebase-functions/https';
 
@@ -65,4 +67,15 @@ export function assertVersion(
       `updatedAt (${document.updatedAt}) of document ${document.id} differs from expectedUpdatedAt (${expectedUpdatedAt})`,
     );
   }
+}
+
+/** Reads the documents with `ids` in one request. A repeated id is read once. */
+export async function getSnapshots(
+  context: ServerContext,
+  transaction: Transaction,
+  collection: CollectionName,
+  ids: string[],
+): Promise<DocumentSnapshot[]> {
+  if (ids.length === 0) return [];
+  return transaction.getAll(...uniq(ids).map((id) => getDocumentRef(context, collection, id)));
 }
