@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -15,7 +16,10 @@ export function createDirectoryStorage(rootDirectory: string): FileStorage {
     async write(key, content) {
       const path = join(rootDirectory, key);
       await mkdir(dirname(path), { recursive: true });
-      await writeFile(path, content);
+      // The emulator reloads the functions when a visible file changes, but not when one is added.
+      const temporaryPath = join(dirname(path), `.${randomUUID()}`);
+      await writeFile(temporaryPath, content);
+      await rename(temporaryPath, path);
     },
 
     getUrl: (key) => pathToFileURL(join(rootDirectory, key)).href,

@@ -27,7 +27,7 @@ function joinNonEmpty(parts: (string | null)[], separator: string): string {
 }
 
 function formatDate(date: string, texts: NotificationTexts): string {
-  return format(toDatetime(date), 'EEE d MMM', { locale: texts.dateLocale });
+  return format(toDatetime(date), texts.datePattern, { locale: texts.dateLocale });
 }
 
 function describeShift(

@@ -2,6 +2,7 @@ import { enGB } from 'date-fns/locale/en-GB';
 
 export const en = {
   dateLocale: enGB,
+  datePattern: 'EEE d MMM',
   titles: {
     shiftCreated: 'New shift',
     shiftChanged: 'Shift changed',

@@ -4,6 +4,7 @@ import type { NotificationTexts } from './en';
 
 export const nl: NotificationTexts = {
   dateLocale,
+  datePattern: 'EEEEEE d MMM',
   titles: {
     shiftCreated: 'Nieuwe dienst',
     shiftChanged: 'Dienst gewijzigd',
