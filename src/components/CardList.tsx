@@ -1,0 +1,152 @@
+import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
+import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { radius, spacing } from '@/theme/tokens';
+import { createStyleHook } from '@/theme/useTheme';
+
+import { Divider } from './Divider';
+import { SectionHeader } from './SectionHeader';
+import { useBottomInset } from './useBottomInset';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface CardListSection<Item> {
+  key: string;
+  title?: string;
+  detail?: string;
+  leading?: ReactNode;
+  items: readonly Item[];
+}
+
+interface CardListProps<Item> {
+  /** Each section is one card. A section without items is omitted. */
+  sections: readonly CardListSection<Item>[];
+  /** A row renders again only when its item or this function changes. */
+  renderItem: (item: Item) => ReactNode;
+  header?: ReactNode;
+  footer?: ReactNode;
+  empty?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+}
+
+interface RowPosition {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+type Cell<Item> =
+  | { type: 'header'; key: string; title: string; detail?: string; leading?: ReactNode }
+  | ({ type: 'row'; key: string; item: Item } & RowPosition);
+
+/** A virtualized list whose rows form rounded cards. Item ids must be unique within a section. */
+export function CardList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  header,
+  footer,
+  empty,
+  onRefresh,
+}: CardListProps<Item>) {
+  const styles = useStyles();
+  const bottomInset = useBottomInset();
+  const refreshControl = useRefreshControl(onRefresh);
+  const cells = useMemo(() => sections.flatMap(listCells), [sections]);
+
+  const renderCell = useCallback(
+    ({ item: cell }: ListRenderItemInfo<Cell<Item>>): ReactElement =>
+      cell.type === 'header' ? (
+        <View style={styles.sectionHeader}>
+          <SectionHeader title={cell.title} detail={cell.detail} leading={cell.leading} />
+        </View>
+      ) : (
+        <MemoizedRow
+          item={cell.item}
+          isFirst={cell.isFirst}
+          isLast={cell.isLast}
+          renderItem={renderItem}
+        />
+      ),
+    [renderItem, styles],
+  );
+
+  return (
+    <FlashList
+      data={cells}
+      renderItem={renderCell}
+      keyExtractor={getCellKey}
+      getItemType={getCellType}
+      ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
+      ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
+      ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
+      refreshControl={refreshControl}
+      // By default, a row that is inserted at the top stays above the viewport.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{
+        paddingHorizontal: spacing.lg,
+        paddingBottom: bottomInset + spacing.md,
+      }}
+    />
+  );
+}
+
+function listCells<Item extends { id: string }>({
+  key,
+  title,
+  detail,
+  leading,
+  items,
+}: CardListSection<Item>): Cell<Item>[] {
+  const rows = items.map<Cell<Item>>((item, index) => ({
+    type: 'row',
+    key: `row/${key}/${item.id}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  if (title === undefined || rows.length === 0) return rows;
+  return [{ type: 'header', key: `header/${key}`, title, detail, leading }, ...rows];
+}
+
+function getCellKey(cell: Cell<unknown>): string {
+  return cell.key;
+}
+
+function getCellType(cell: Cell<unknown>): string {
+  return cell.type;
+}
+
+interface RowProps<Item> extends RowPosition {
+  item: Item;
+  renderItem: (item: Item) => ReactNode;
+}
+
+function Row<Item>({ item, isFirst, isLast, renderItem }: RowProps<Item>) {
+  const styles = useStyles();
+
+  return (
+    <View style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}>
+      {!isFirst && <Divider isInset />}
+      {renderItem(item)}
+    </View>
+  );
+}
+
+// memo() drops the type parameter.
+const MemoizedRow = memo(Row) as typeof Row;
+
+const useStyles = createStyleHook(({ colors, cardShadow }) =>
+  StyleSheet.create({
+    block: { gap: spacing.md, paddingBottom: spacing.md },
+    sectionHeader: { paddingBottom: spacing.sm },
+    row: { overflow: 'hidden', backgroundColor: colors.surface },
+    firstRow: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+    lastRow: {
+      marginBottom: spacing.md,
+      borderBottomLeftRadius: radius.card,
+      borderBottomRightRadius: radius.card,
+      boxShadow: cardShadow,
+    },
+  }),
+);

@@ -1,0 +1,97 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import {
+  StyleSheet,
+  View,
+  type AccessibilityProps,
+  type StyleProp,
+  type TextStyle,
+} from 'react-native';
+
+import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends AccessibilityProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Content below the subtitle, such as badges. */
+  children?: ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+  titleStyle?: StyleProp<TextStyle>;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  children,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDisabled,
+  titleStyle,
+  ...accessibilityProps
+}: ListRowProps) {
+  const { colors } = useTheme();
+
+  const content = (
+    <>
+      {leading}
+      <View style={styles.texts}>
+        <Text variant="rowTitle" style={titleStyle}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        ) : null}
+        {children}
+      </View>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+      {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={styles.row}
+      {...accessibilityProps}
+    >
+      {content}
+    </Touchable>
+  ) : (
+    <View style={styles.row} {...accessibilityProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 60,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  trailing: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    maxWidth: '55%',
+  },
+});

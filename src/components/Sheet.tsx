@@ -1,0 +1,153 @@
+import {
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import X from 'lucide-react-native/icons/x';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/theme/tokens';
+
+import { IconButton } from './IconButton';
+import { SheetBackground, SheetHandle, SheetModalContainer, SheetScrim } from './SheetOverlay';
+import { Text } from './Text';
+import { IsInSheetContext } from './TextInput';
+
+const FULL_SNAP_POINTS = ['100%'];
+
+export interface SheetProps {
+  isOpen: boolean;
+  /** Called for the close button, the scrim, a swipe down and Android's back button. */
+  onClose: () => void;
+  title: string;
+  subtitle?: string;
+  /** `content` fits and scrolls the children; `full` gives the screen's height to a list. */
+  height?: 'content' | 'full';
+  /** When false, the screen behind the sheet stays usable. */
+  isModal?: boolean;
+  canSwipeDown?: boolean;
+  children: ReactNode;
+}
+
+/** The children render outside the navigator, so they have no navigation context. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  // BottomSheetModal animates out with its last content when it is unmounted.
+  return isOpen ? <OpenSheet {...props} /> : null;
+}
+
+function OpenSheet({
+  onClose,
+  title,
+  subtitle,
+  height = 'content',
+  isModal = true,
+  canSwipeDown = true,
+  children,
+}: Omit<SheetProps, 'isOpen'>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const requestClose = useCloseRequest(onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
+
+  const renderScrim = useCallback(
+    (props: BottomSheetBackdropProps) => <SheetScrim {...props} onPress={requestClose} />,
+    [requestClose],
+  );
+
+  const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
+  const content = (
+    <IsInSheetContext value>
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="secondary">
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        <IconButton
+          icon={X}
+          label={t('common.close')}
+          variant="tinted"
+          tone="neutral"
+          onPress={requestClose}
+        />
+      </View>
+      {children}
+    </IsInSheetContext>
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      onDismiss={requestClose}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.sm}
+      enableDynamicSizing={height === 'content'}
+      snapPoints={height === 'full' ? FULL_SNAP_POINTS : undefined}
+      enablePanDownToClose={canSwipeDown}
+      enableContentPanningGesture={canSwipeDown}
+      keyboardBlurBehavior="restore"
+      backdropComponent={isModal ? renderScrim : undefined}
+      containerComponent={isModal ? SheetModalContainer : undefined}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+    >
+      {height === 'full' ? (
+        <View style={[contentStyle, styles.full]}>{content}</View>
+      ) : (
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View style={contentStyle}>{content}</View>
+        </BottomSheetScrollView>
+      )}
+    </BottomSheetModal>
+  );
+}
+
+/**
+ * Binds Android's back button to `onClose`, and returns a stable function that calls `onClose`
+ * until unmount. The library's `onDismiss` also fires after the exit animation, when the owner may
+ * have opened the sheet again.
+ */
+function useCloseRequest(onClose: () => void): () => void {
+  const onCloseRef = useRef<(() => void) | null>(null);
+  const requestClose = useCallback(() => onCloseRef.current?.(), []);
+
+  useEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
+
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      requestClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [requestClose]);
+
+  return requestClose;
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, paddingHorizontal: 20 },
+  full: { flex: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+});

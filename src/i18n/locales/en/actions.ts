@@ -1,0 +1,7 @@
+export const actions = {
+  saveFailed: 'This was not saved. Check that your phone has free storage and try again.',
+  timerRunning: 'You’re already clocked in. Clock out first.',
+  conflict: 'Someone changed this just now. Check the latest version.',
+  notFound: 'This no longer exists.',
+  denied: 'Your account is not allowed to do this.',
+} as const;

@@ -1,0 +1,4 @@
+import type { Translation } from '../../translation';
+import type { calendar as english } from '../en/calendar';
+
+export const calendar: Translation<typeof english> = {};
