@@ -1,0 +1,93 @@
+import { readFileSync } from 'node:fs';
+
+import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { memoize } from 'es-toolkit/function';
+import {
+  collection,
+  doc,
+  type Firestore,
+  getDocsFromServer,
+  query,
+  runTransaction,
+  serverTimestamp,
+  where,
+} from 'firebase/firestore';
+
+import type { Fields } from '@/domain/collections';
+
+import { createStoredFields } from '../support/server/storedFields';
+import {
+  getTokenClaims,
+  setUpIsolatedDatabase,
+  type TestUserId,
+} from '../support/server/testDatabase';
+
+type Write =
+  { type: 'create' | 'update'; path: string; fields?: Fields } | { type: 'delete'; path: string };
+
+/** Reads and writes as the app does: in a transaction, with a new version on each write. */
+function createClient(firestore: Firestore, userId: string | null) {
+  function commitWrites(...writes: Write[]) {
+    return runTransaction(firestore, async (transaction) => {
+      for (const write of writes) {
+        const ref = doc(firestore, write.path);
+        const version = write.path.startsWith('users/')
+          ? {}
+          : { updatedAt: serverTimestamp(), recentMutationIds: ['mutation-1'] };
+        if (write.type === 'delete') transaction.delete(ref);
+        else if (write.type === 'update') transaction.update(ref, { ...version, ...write.fields });
+        else
+          transaction.set(
+            ref,
+            createStoredFields(write.path, { userId, ...version, ...write.fields }),
+          );
+      }
+    });
+  }
+
+  return {
+    commitWrites,
+    createDocument: (path: string, fields?: Fields) =>
+      commitWrites({ type: 'create', path, fields }),
+    updateDocument: (path: string, fields?: Fields) =>
+      commitWrites({ type: 'update', path, fields }),
+    deleteDocument: (path: string) => commitWrites({ type: 'delete', path }),
+    getDocument: (path: string) =>
+      runTransaction(firestore, (transaction) => transaction.get(doc(firestore, path))),
+    listDocuments: (name: string, ownerId?: string) =>
+      getDocsFromServer(
+        query(collection(firestore, name), ...(ownerId ? [where('userId', '==', ownerId)] : [])),
+      ),
+  };
+}
+
+export function setUpRulesTest(name: string) {
+  const projectId = `demo-rules-${name}`;
+  const { seedDocument } = setUpIsolatedDatabase(projectId);
+  let environment: RulesTestEnvironment;
+
+  beforeAll(async () => {
+    const rules = readFileSync('firestore.rules', 'utf8');
+    environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
+  });
+  afterAll(() => environment.cleanup());
+
+  /** Returns the client of a test user, or a signed-out client for null. */
+  const getClient = memoize((userId: TestUserId | null) => {
+    const context =
+      userId === null
+        ? environment.unauthenticatedContext()
+        : environment.authenticatedContext(userId, getTokenClaims(userId));
+    return createClient(context.firestore() as unknown as Firestore, userId);
+  });
+
+  return { seedDocument, getClient };
+}
+
+export async function expectAllowed(operation: Promise<unknown>) {
+  await expect(operation.then(() => 'allowed')).resolves.toBe('allowed');
+}
+
+export async function expectDenied(operation: Promise<unknown>) {
+  await expect(operation).rejects.toMatchObject({ code: 'permission-denied' });
+}
