@@ -1,0 +1,7 @@
+import type { AppParamList } from './navigation';
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends AppParamList {}
+  }
+}
