@@ -10,7 +10,6 @@ import { INITIAL_WIDGET_STATE, WIDGET_NAME } from './widgetDefaults';
 
 // This stores the layout where the widget extension reads it.
 const nextShiftWidget = createWidget<IosWidgetProps>(WIDGET_NAME, IosWidgetLayout);
-let hasUpdatedTimeline = false;
 
 function createTimelineEntry(
   state: WidgetState,
@@ -31,7 +30,6 @@ function createTimelineEntry(
 
 /** Schedules an entry for now and for each shift's end, so the widget advances without the app. */
 export function updateIosWidget(state: WidgetState): void {
-  hasUpdatedTimeline = true;
   const now = Date.now();
   const endTimestamps = uniq(state.shifts.map((shift) => shift.end))
     .filter((end) => end > now)
@@ -44,5 +42,5 @@ export function updateIosWidget(state: WidgetState): void {
 /** Without a timeline entry, WidgetKit shows only a redacted placeholder. */
 export async function initializeIosWidget(): Promise<void> {
   const timeline = await nextShiftWidget.getTimeline();
-  if (timeline.length === 0 && !hasUpdatedTimeline) updateIosWidget(INITIAL_WIDGET_STATE);
+  if (timeline.length === 0) updateIosWidget(INITIAL_WIDGET_STATE);
 }

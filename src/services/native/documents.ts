@@ -3,11 +3,11 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import type { DocumentService } from '../mediaServices';
 import { downscaleImage, recognizeText } from './images';
+import { importDocumentScanner } from './lazyModules';
 import { createPdfFromHtml, createPdfFromImages, PdfViewer, sharePdf } from './pdf';
 
 async function scanPages(): Promise<string[] | null> {
-  // The import throws when the native module is absent, which must not prevent the app's launch.
-  const { default: scanner } = await import('react-native-document-scanner-plugin');
+  const { default: scanner } = await importDocumentScanner();
   const { scannedImages = [] } = await scanner.scanDocument();
   return scannedImages.length > 0 ? scannedImages : null;
 }

@@ -1,23 +1,24 @@
+import { once } from 'es-toolkit/function';
 import { Platform } from 'react-native';
 
 import { registerAndroidWidgetTask, updateAndroidWidget } from '@/widgets/androidWidget';
 
 import type { WidgetService } from '../notificationServices';
+import { importIosWidget } from './lazyModules';
 import { reportError } from './reportError';
 
-/** The module imports SwiftUI views, which Android does not have. */
-function importIosWidget(): Promise<typeof import('@/widgets/iosWidget')> {
-  return import('@/widgets/iosWidget');
-}
+const loadIosWidget = once(async () => {
+  const { initializeIosWidget, updateIosWidget } = await importIosWidget();
+  await initializeIosWidget().catch(reportError);
+  return { updateIosWidget };
+});
 
 /** Each phone entry point calls this at start: Android draws the widget without mounting the app. */
 export function registerWidget(): void {
   if (Platform.OS === 'android') {
     registerAndroidWidgetTask();
   } else {
-    importIosWidget()
-      .then(({ initializeIosWidget }) => initializeIosWidget())
-      .catch(reportError);
+    loadIosWidget().catch(reportError);
   }
 }
 
@@ -26,7 +27,7 @@ export const widget: WidgetService = {
     if (Platform.OS === 'android') {
       await updateAndroidWidget(state);
     } else {
-      const { updateIosWidget } = await importIosWidget();
+      const { updateIosWidget } = await loadIosWidget();
       updateIosWidget(state);
     }
   },
