@@ -25,7 +25,7 @@ export interface ParsedReceipt {
 export function parseReceipt(lines: TextLine[]): ParsedReceipt {
   const rows = createRows(lines);
   const entries = createEntries(rows);
-  const vatRows = findVatRows(rows);
+  const vatRows = findVatRows(rows, entries);
 
   const totalCents = findTotalCents(rows, entries, vatRows);
   const { splits, nonVatCents } = findVatAmounts(

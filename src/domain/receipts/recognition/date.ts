@@ -1,5 +1,6 @@
 import { maxBy } from 'es-toolkit/array';
 
+import { CELL_SEPARATOR } from './joinLines';
 import type { Row } from './rows';
 
 const MIN_YEAR = 2005;
@@ -47,7 +48,7 @@ const DATE_FORMATS: [DateOrder, RegExp][] = [
 const TIME = /\d:\s?[0-5]\d/;
 const INVOICE_DATE_LABEL =
   /(factuur|bon|aankoop|transactie|rechnungs|beleg|kauf)\W?dat|(invoice|receipt|purchase) date|date (de (la )?factur|of issue)/;
-const DATE_LABEL = /dat(um|e)|\bdat\b/;
+const DATE_LABEL = /datum|\bdate\b|\bdat\./;
 const RELATED_DATE_LABEL =
   /bestel|order ?dat|lever|bezorg|verzend|deliver|shipp|liefer|livraison|command|aankomst|arriv|check.?in|inrit|inrij|entry|einfahrt/;
 const UNRELATED_DATE_LABEL =
@@ -76,7 +77,7 @@ function findCandidates(rows: Row[], rowIndex: number): Candidate[] {
     const candidates = matches.flatMap((match, index) => {
       const date = createDate(match.slice(1), order);
       const ownLabel = text.slice(matches[index - 1]?.index, match.index).slice(-MAX_LABEL_LENGTH);
-      const label = /[a-z]/.test(text) ? ownLabel : getLabelAbove(rows[rowIndex - 1]);
+      const label = getLabelAbove(rows[rowIndex - 1], text, match.index) ?? ownLabel;
       if (date === null || UNRELATED_DATE_LABEL.test(label)) return [];
       return [{ date, score: scoreLabel(label) + (TIME.test(text) ? 2 : 0) }];
     });
@@ -85,9 +86,12 @@ function findCandidates(rows: Row[], rowIndex: number): Candidate[] {
   return [];
 }
 
-/** A row of digits takes the row above as its label, unless that row holds several labels. */
-function getLabelAbove(row: Row | undefined): string {
-  return row && /^\D{1,20}$/.test(row.text) && DATE_LABEL.test(row.text) ? row.text : '';
+/** Returns the heading of the date's column, when `rowAbove` has one for each cell of `text`. */
+function getLabelAbove(rowAbove: Row | undefined, text: string, dateIndex: number): string | null {
+  if (!rowAbove || /\d/.test(rowAbove.text) || !DATE_LABEL.test(rowAbove.text)) return null;
+  const headings = rowAbove.text.split(CELL_SEPARATOR);
+  if (headings.length !== text.split(CELL_SEPARATOR).length || DATE_LABEL.test(text)) return null;
+  return headings[text.slice(0, dateIndex).split(CELL_SEPARATOR).length - 1] ?? null;
 }
 
 function scoreLabel(label: string): number {

@@ -37,6 +37,10 @@ export function createEntries(rows: Row[]): Entry[] {
   );
 }
 
+export function isTotal({ kind }: Entry): boolean {
+  return kind === 'total' || kind === 'payable';
+}
+
 function hasWord(text: string): boolean {
   return /[a-z]{3}/.test(text.replace(CURRENCY, ''));
 }

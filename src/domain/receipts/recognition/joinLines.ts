@@ -1,4 +1,4 @@
-import { median } from 'es-toolkit/math';
+import { meanBy, median } from 'es-toolkit/math';
 
 import type { TextLine } from '../textLine';
 
@@ -6,8 +6,8 @@ import type { TextLine } from '../textLine';
 export const CELL_SEPARATOR = '  ';
 
 const MAX_SLOPE = 0.08;
-const SLOPE_STEP = 0.004;
-const SLOPE_SAMPLE_SIZE = 200;
+const SLOPE_STEP = 0.0025;
+const SLOPE_SAMPLE_SIZE = 120;
 /** The largest vertical distance between two centers in one row, as a ratio of the text height. */
 const ROW_TOLERANCE_RATIO = 0.6;
 
@@ -55,13 +55,24 @@ function removeSkew(cells: Cell[], slope: number): Cell[] {
 function estimateSlope(cells: Cell[]): number {
   const sample = removeSkew(cells, 0).slice(0, SLOPE_SAMPLE_SIZE);
   const toleranceY = median(sample.map(({ height }) => height)) / 3;
+  const scoreSlope = (slope: number): number => {
+    const levelCells = removeSkew(sample, slope);
+    return scoreAlignment(levelCells, toleranceY) * scoreHeightUniformity(levelCells);
+  };
+
   // One aligned pair can be a coincidence, so a slope must improve on a level page by more.
-  let best = { slope: 0, score: scoreAlignment(sample, toleranceY) + 1 };
+  let best = { slope: 0, score: scoreSlope(0) + 1 };
   for (let slope = -MAX_SLOPE; slope <= MAX_SLOPE; slope += SLOPE_STEP) {
-    const score = scoreAlignment(removeSkew(sample, slope), toleranceY);
+    const score = scoreSlope(slope);
     if (score > best.score) best = { slope, score };
   }
   return best.slope;
+}
+
+/** A wrong slope can align each amount with the next label, but it leaves the heights unequal. */
+function scoreHeightUniformity(cells: Cell[]): number {
+  const meanHeight = meanBy(cells, ({ height }) => height);
+  return meanBy(cells, ({ height }) => Math.min(height / meanHeight, meanHeight / height));
 }
 
 function scoreAlignment(sortedCells: Cell[], toleranceY: number): number {

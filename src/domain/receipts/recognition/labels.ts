@@ -30,20 +30,24 @@ export const ITEM_HEADER_KEYWORD =
   /\b(aantal|omschrijving|artikel(en)?|prijs|qty|quantity|items?|description|price|anzahl|menge|preis|qte|prix)\b/;
 export const CARD_SLIP_KEYWORD = /kaarthouder|cardholder|klantticket|kundenbeleg|merchant|\bpoi\b/;
 
-const TOTAL = createPattern('totaal', /t[o0] ?t ?[a4] ?[l1i]|\btota|\btot\.|summe|gesamt/);
-const SUBTOTAL = createPattern('subtotaal', /sub\W*t[o0]t|tussentot|zwischens|sous\W*tot|gross am/);
+const TOTAL = createPattern('totaal', /t[o0] ?t ?[a4] ?[l1i]|\btota|\btot\.|su[mn]{2}e|gesamt/);
+const SUBTOTAL = createPattern(
+  'subtotaal',
+  /sub\W*t[o0]t|tussentot|zwischens|\bzw?\W+summe|sous\W*tot|gross am/,
+);
 const PAYABLE = createPattern(
   'te betalen',
   /te voldoen|eindtot|eindbedrag|factuur ?(bedrag|totaal)|algemeen tot|verschuldigd/,
   /grand tot|final tot|nett tot|payable|(amount|total|balance) due|to pay|rounded|total after/,
   /zu zahlen|zahlbetrag|endbetrag|rechnungsbetrag|gesamtbetrag|a payer|\bttc\b/,
 );
+const REMAINDER = /\b(nog|rest\w*|openstaand|remaining|noch)\b/;
 const INCLUDING = /\b(in[ck]l?|inclusi\w+|including|inklusive|with|met|mit)\b/;
-const VAT_STATEMENT = /waarvan|\binclude[sd] \d|included in|davon|enthalt|\bdont\b/;
+const VAT_STATEMENT = /%.*\bin[ck]|waarvan|\binclude[sd] \d|included in|davon|enthalt|\bdont\b/;
 const EXCLUDING =
-  /\b(ex|ex[ck][l1i]?|exclu\w+|zonder|ohne|before|netto\w*|ht|htva|hors|taxable|grondslag)\b/;
+  /\b(ex|ex[ck][l1i]?|exclu\w+|zonder|ohne|before|netto(?! (te|a) )\w*|ht|htva|hors|taxable|grondslag)\b/;
 const COUNT = /\b(aantal|qty|quantity|anzahl|punten|points?|punkte|saldo|gewicht|liters?)\b/;
-const DISCOUNT = createPattern(
+export const DISCOUNT = createPattern(
   'voordeel',
   /korting|bespaar|besparing|bonus|actie\b(?<!transactie)|coupon|promo|\bdisc|saving|saved/,
   /rabatt|gespart|ersparnis|remise|reduction/,
@@ -52,19 +56,24 @@ const AFTER_ADJUSTMENT = /\b(na|after|nach|apres|incl)\b|total.+rounding/;
 const ROUNDING = /afrond|rounding|round adj|adjus|rundung|arrondi/;
 const NON_VAT =
   /statiegeld|emballage|zegel|leeggoed|\bfooi|\btip\b|gratuity|deposit|pfand|consigne|toeristenbel|city ?tax/;
-const CHANGE = createPattern('wisselgeld', /terug|retour|\bchange|r[uo][eo]?ckgeld|zuruck|rendu/);
+const CHANGE = createPattern(
+  'wisselgeld',
+  'ruckgeld',
+  /terug|retour|\bchange|r[uoi][eo]?ck.eld|zuruck|rendu/,
+);
 const PAYMENT = createPattern(
   /\bpin(nen|pas|betaling)?\b|betaal|betaling|bankpas|contant|ontvangen|voldaan|ideal|kaart\b|cadeau/,
   /maestro|master|visa|v\W?pay|amex|american ex|bancontact|paypal|apple ?pay|debit|credit ?card|\beft\b/,
   /\bcash\b|\bcard\b|paid|payment|tender|received|accepted|voucher|\bbar\b|gegeben|karte|zahlung/,
-  /lastschrift|especes?|\bcarte\b|\bcb\b|\bpaye\b|paiement|reglement/,
+  /lastschrift|especes?|\bcarte\b|\bcb\b|giro.ar|\bpaye\b|paiement|reglement/,
 );
 const AMOUNT = /\b(bedrag|amount|amt|betrag|montant|ritprijs|parkeergeld|parkeerkosten)\b/;
 
 /** Classifies the text that precedes an amount. The first matching rule wins. */
 export function classifyLabel(label: string): LabelKind {
   const isTotal = TOTAL.test(label);
-  const isAdjustedTotal = isTotal && AFTER_ADJUSTMENT.test(label);
+  const isPayable = PAYABLE.test(label);
+  const isAdjustedTotal = (isTotal || isPayable) && AFTER_ADJUSTMENT.test(label);
 
   if (NON_VAT.test(label) && !isAdjustedTotal) return 'nonVat';
   if (DISCOUNT.test(label) && !isAdjustedTotal) return 'discount';
@@ -73,10 +82,10 @@ export function classifyLabel(label: string): LabelKind {
   if (EXCLUDING.test(label)) return 'net';
   if (SUBTOTAL.test(label)) return 'subtotal';
   if (VAT_KEYWORD.test(label)) return isAmountIncludingVat(label) ? 'payable' : 'vat';
-  if (PAYABLE.test(label)) return 'payable';
+  if (isPayable) return REMAINDER.test(label) ? 'payment' : 'payable';
   if (COUNT.test(label)) return 'other';
   if (PAYMENT.test(label)) return 'payment';
-  if (isTotal) return 'total';
+  if (isTotal) return label.includes('%') ? 'subtotal' : 'total';
   return AMOUNT.test(label) ? 'payment' : 'other';
 }
 

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit/array';
+
 // Each function takes the normalized, lower-case text of one row.
 
 export interface AmountMatch {
@@ -10,7 +12,7 @@ export interface AmountMatch {
 const SIGN = /((?<![\w-])-(?:€ ?)?)?/;
 // A space groups thousands only before a currency sign; elsewhere it follows a quantity.
 const EUROS = /(?<!\d|\d[.,:/])(\d{1,3}(?:[.,]\d{3})+|\d{1,2} \d{3}(?=,\d\d €)|\d{1,6})/;
-const CENTS = /(?:[.,] ?| [.,])(\d\d|(?<=,)-)(?!\d|[.,/:-]\d| ?(?:%|kg\b|ltr|liter|uur|uhr))/;
+const CENTS = / ?[.,] ?(\d\d|(?<=,)-)(?!\d|[.,/:-]\d| ?(?:%|kg\b|ltr|liter|uur|uhr))/;
 const TRAILING_SIGN = /(-(?![\w-]))?/;
 const AMOUNT = new RegExp(SIGN.source + EUROS.source + CENTS.source + TRAILING_SIGN.source, 'g');
 
@@ -18,7 +20,7 @@ const MISREAD_AMOUNT = /(?<![a-z\d])[\doils]{1,4}[.,][\doilsb]{2}(?![a-z\d])/g;
 const DIGIT_BY_LETTER: Record<string, string> = { o: '0', i: '1', l: '1', s: '5', b: '8' };
 
 const DIGITS_WITHOUT_SEPARATOR = /(?<![\w.,:/-])(\d{1,3})[ :;]?(\d\d)(?![\w.,:/%-])/g;
-const PERCENTAGE = /(?<![\d.,])(\d{1,2})(?:[.,]0{1,3})? ?%|% ?(\d{1,2})(?![\d.,]| \d\d\b)/;
+const PERCENTAGE = /(?<![\d.,])(\d{1,2})(?:[.,]0{1,3})? ?%|% ?(\d{1,2})(?![\d.,]| \d\d\b)/g;
 const RATE_COLUMN = /^\W*(?:[a-z\d]\W+)?(9|21)(?:[.,]0{1,2})?\s+\S+\s+\S/;
 
 /** Replaces letters that OCR confuses with digits, in words that have the form of an amount. */
@@ -47,10 +49,14 @@ export function findUnseparatedCents(text: string): number[] {
   );
 }
 
-/** Finds a percentage, a table row's rate column, or the Dutch name of a rate. */
+/** Finds the row's only rate: a percentage, a table's rate column, or the name of a Dutch rate. */
 export function findRate(text: string): number | null {
-  const match = PERCENTAGE.exec(text) ?? RATE_COLUMN.exec(text);
-  if (match) return Number(match[1] ?? match[2]);
+  const percentages = text.includes('%') ? Array.from(text.matchAll(PERCENTAGE)) : [];
+  const rates = uniq(percentages.map(([, prefix, suffix]) => Number(prefix ?? suffix)));
+  if (rates.length > 0) return rates.length === 1 ? (rates[0] ?? null) : null;
+
+  const rateColumn = RATE_COLUMN.exec(text);
+  if (rateColumn) return Number(rateColumn[1]);
   if (/\b(laag|lage|low)\b/.test(text)) return 9;
   return /\b(hoog|hoge|high)\b/.test(text) ? 21 : null;
 }

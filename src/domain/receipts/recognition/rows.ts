@@ -6,6 +6,8 @@ import { findAmounts, repairAmounts, type AmountMatch } from './numbers';
 
 /** Wider than any printed row. The limit bounds the cost of each pattern that runs on a row. */
 const MAX_ROW_LENGTH = 240;
+const COLUMN_GAP = /(?:\s\s|[._]{3})[\s._]*/g;
+const SPACED_WORD = /\b(?:[A-Za-z] ){3,}[A-Za-z]\b/g;
 
 export interface Row {
   /** The text as printed. */
@@ -18,9 +20,10 @@ export interface Row {
 export function createRows(lines: TextLine[]): Row[] {
   return joinLines(lines).map((joinedText) => {
     const printedText = joinedText
-      .replace(/[\s._]{3,}/g, CELL_SEPARATOR)
+      .replace(COLUMN_GAP, CELL_SEPARATOR)
       .trim()
-      .slice(0, MAX_ROW_LENGTH);
+      .slice(0, MAX_ROW_LENGTH)
+      .replace(SPACED_WORD, (word) => word.replaceAll(' ', ''));
     const text = repairAmounts(normalizeText(printedText));
     return { printedText, text, amounts: findAmounts(text) };
   });

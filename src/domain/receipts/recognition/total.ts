@@ -1,15 +1,16 @@
 import { maxBy, uniq } from 'es-toolkit/array';
-import { sum, sumBy } from 'es-toolkit/math';
+import { sum } from 'es-toolkit/math';
 
-import type { Entry } from './entries';
+import { isTotal, type Entry } from './entries';
 import { classifyLabel, type LabelKind } from './labels';
 import { findUnseparatedCents } from './numbers';
 import type { Row } from './rows';
-import { findBestFit, type VatRow } from './vatRows';
+import { findBestFit, sumGrossCents, type VatRow } from './vatRows';
 
 const MIN_SCORE = 2;
 const MAX_ADJUSTMENT_COUNT = 12;
 const MAX_PAYMENT_COUNT = 6;
+const MAX_VAT_RATIO = 0.27;
 
 /** Each amount in `cents` gains `weight` once, however often it is printed. */
 interface Evidence {
@@ -42,26 +43,33 @@ function collectEvidence(rows: Row[], entries: Entry[], vatRows: VatRow[]): Evid
   const paymentCents = selectCents(entries, 'payment');
   const changeCents = selectCents(entries, 'change').slice(0, 1);
   const printedCents = new Set(entries.map(({ cents }) => cents));
+  const vatTableCents = sumVatTable(entries, vatRows);
   const payments = paymentCents.slice(0, MAX_PAYMENT_COUNT);
 
+  const isPrinted = (cents: number): boolean => printedCents.has(cents);
+  const tenderedLessChange = changeCents.flatMap((change) => payments.map((paid) => paid - change));
+
   return [
+    // Labels
     { weight: 5, cents: totalCents },
-    { weight: 2, cents: selectCents(entries, 'payable') },
+    { weight: 2, cents: selectCents(ownTotals, 'payable') },
     { weight: 2, cents: slipCents },
-    { weight: 2, cents: slipCents.filter((cents) => differsInOneDigit(cents, totalCents[0])) },
     { weight: changeCents.length > 0 ? 1 : 2, cents: paymentCents },
-    { weight: 3, cents: changeCents.flatMap((change) => payments.map((paid) => paid - change)) },
-    { weight: 3, cents: sumSplitPayments(payments).filter((cents) => printedCents.has(cents)) },
-    { weight: 3, cents: sumVatTable(entries, vatRows) },
-    { weight: 2, cents: addVatToNet(entries).filter((cents) => printedCents.has(cents)) },
-    { weight: 3, cents: findMisreadTotals(rows).filter((cents) => printedCents.has(cents)) },
     { weight: 1, cents: selectCents(entries, 'subtotal').slice(-1) },
     { weight: 2, cents: printedCents.size === 1 ? [...printedCents] : [] },
+    // Arithmetic
+    { weight: 3, cents: tenderedLessChange },
+    { weight: 3, cents: sumParts(payments).filter(isPrinted) },
+    { weight: 5, cents: sumParts(totalCents).filter((cents) => payments.includes(cents)) },
+    { weight: 2, cents: vatTableCents },
+    { weight: 1, cents: vatTableCents.filter(isPrinted) },
+    { weight: 2, cents: addVatToNet(entries).filter(isPrinted) },
+    // A total row that OCR misread, or that totals something else
+    { weight: 3, cents: findMisreadTotals(rows).filter(isPrinted) },
+    { weight: 2, cents: slipCents.filter((cents) => differsInOneDigit(cents, totalCents[0])) },
+    { weight: -5, cents: selectBelowHalf(totalCents, vatTableCents) },
+    { weight: -1, cents: selectBelowHalf(totalCents, totalCents) },
   ];
-}
-
-function isTotal({ kind }: Entry): boolean {
-  return kind === 'total' || kind === 'payable';
 }
 
 function selectCents(entries: Entry[], kind: LabelKind): number[] {
@@ -72,12 +80,14 @@ function selectCents(entries: Entry[], kind: LabelKind): number[] {
 function demoteTotals(entries: Entry[]): Entry[] {
   return entries.map((entry, index) => {
     if (!isTotal(entry)) return entry;
-    if (entry.kind === 'total' && uniq(entry.columnCents).length > 1) {
-      return { ...entry, kind: 'vat' };
-    }
+    if (entry.kind === 'total' && hasVatColumn(entry)) return { ...entry, kind: 'vat' };
     const nextEntries = entries.slice(index + 1, index + 1 + MAX_ADJUSTMENT_COUNT);
     return isAdjustedLater(entry, nextEntries) ? { ...entry, kind: 'subtotal' } : entry;
   });
+}
+
+function hasVatColumn({ columnCents }: Entry): boolean {
+  return Math.min(...columnCents) < Math.max(...columnCents) * MAX_VAT_RATIO;
 }
 
 /** Checks whether the entries up to the next total explain its difference from `total`. */
@@ -122,8 +132,13 @@ function differsInOneDigit(cents: number, otherCents = 0): boolean {
   );
 }
 
-function sumSplitPayments(paymentCents: number[]): number[] {
-  const distinctCents = uniq(paymentCents);
+function selectBelowHalf(cents: number[], referenceCents: number[]): number[] {
+  const limitCents = referenceCents.reduce((max, value) => Math.max(max, value), 0) / 2;
+  return cents.filter((value) => value < limitCents);
+}
+
+function sumParts(partCents: number[]): number[] {
+  const distinctCents = uniq(partCents);
   return distinctCents.length > 1 ? [sum(distinctCents)] : [];
 }
 
@@ -136,13 +151,9 @@ function sumVatTable(entries: Entry[], vatRows: VatRow[]): number[] {
     const grossCents = Math.max(...columnCents);
     const isSumRow =
       kind === 'vat' && columnCents.length === 3 && sum(columnCents) === 2 * grossCents;
-    return isSumRow && splitByRate.size === 0 ? [grossCents] : [];
+    return isSumRow ? [grossCents] : [];
   });
-  const rateRowsCents = sumBy(
-    [...splitByRate.values()],
-    (split) => split.netCents + split.vatCents,
-  );
-  return [rateRowsCents, ...totalRowCents.slice(-1)];
+  return [sumGrossCents([...splitByRate.values()]), ...totalRowCents.slice(-1)];
 }
 
 function addVatToNet(entries: Entry[]): number[] {

@@ -9,7 +9,7 @@ import {
   type VatRate,
 } from '../vat';
 import type { Entry } from './entries';
-import { findBestFit, fitsRate, type RatedSplit, type VatRow } from './vatRows';
+import { findBestFit, fitsRate, sumGrossCents, type RatedSplit, type VatRow } from './vatRows';
 
 const MAX_CANDIDATE_COUNT = 60;
 const MAX_NON_VAT_ENTRY_COUNT = 20;
@@ -28,6 +28,8 @@ interface Candidate extends RatedSplit {
 interface Context {
   totalCents: number | null;
   printedCents: Set<number>;
+  /** The amounts of the VAT table's total row. */
+  tableTotalCents: number[];
   /** The amounts that can be the part of the total without VAT. */
   nonVatCents: Set<number>;
 }
@@ -47,6 +49,9 @@ export function findVatAmounts(
     totalCents,
     printedCents: new Set(entries.flatMap(({ columnCents }) => columnCents)),
     nonVatCents: listNonVatCents(entries, vatRows),
+    tableTotalCents:
+      entries.filter(({ kind, columnCents }) => kind === 'total' && columnCents.length > 1).at(-1)
+        ?.columnCents ?? [],
   };
   const [lowRateOptions = [], highRateOptions = []] = VAT_RATES.map((rate) => [
     [],
@@ -58,9 +63,8 @@ export function findVatAmounts(
   const splits = maxBy(combinations, (combination) => scoreCombination(combination, context)) ?? [];
 
   const remainderCents = calculateRemainderCents(splits, context);
-  const isExplained =
-    context.nonVatCents.has(remainderCents) || isConfirmedByTotalRow(splits, entries);
-  const hasRemainder = remainderCents > TOTAL_TOLERANCE_CENTS && isExplained;
+  const isExplained = context.nonVatCents.has(remainderCents) || hasAllRates(splits, context);
+  const hasRemainder = Math.abs(remainderCents) > TOTAL_TOLERANCE_CENTS && isExplained;
   return { splits, nonVatCents: hasRemainder ? remainderCents : null };
 }
 
@@ -70,13 +74,18 @@ function listNonVatCents(entries: Entry[], vatRows: VatRow[]): Set<number> {
     .slice(-MAX_NON_VAT_ENTRY_COUNT)
     .map(({ cents, isNegative }) => (isNegative ? -cents : cents));
   const zeroRateCents = vatRows.filter(({ rate }) => rate === 0).flatMap((row) => row.amountCents);
-  return new Set([...entryCents, sum(entryCents), ...zeroRateCents]);
+  const foreignSplits = vatRows
+    .flatMap(({ splits }) => findBestFit(splits) ?? [])
+    .filter((split) => !VAT_RATES.some((rate) => rate === split.rate));
+  const foreignCents = sumGrossCents(uniqBy(foreignSplits, ({ rate }) => rate));
+  return new Set([...entryCents, sum(entryCents), ...zeroRateCents, foreignCents]);
 }
 
 function listCandidates(vatRows: VatRow[], rate: VatRate, context: Context): Candidate[] {
   const candidates = [
     ...vatRows.flatMap((vatRow) => readRow(vatRow, rate, context)),
     ...readStatedRate(vatRows, rate, context),
+    ...subtractOtherRate(vatRows, rate, context),
   ].sort((first, second) => second.score - first.score);
   return uniqBy(candidates, ({ netCents, vatCents }) => `${netCents} ${vatCents}`).slice(
     0,
@@ -85,7 +94,7 @@ function listCandidates(vatRows: VatRow[], rate: VatRate, context: Context): Can
 }
 
 function readRow(vatRow: VatRow, rate: VatRate, context: Context): Candidate[] {
-  const { splits, amountCents, isLabelled } = vatRow;
+  const { splits, amountCents, isLabelled, isBaseAmount } = vatRow;
   const hasRate = vatRow.rate === rate;
   if (splits.length > 0) {
     const bestFit = findBestFit(splits);
@@ -97,7 +106,8 @@ function readRow(vatRow: VatRow, rate: VatRate, context: Context): Candidate[] {
   if (vatRow.rate !== null && !hasRate) return [];
 
   return amountCents.flatMap((cents) => {
-    const score = hasRate && amountCents.length === 1 ? PRINTED_VAT_SCORE : UNCONFIRMED_SCORE;
+    const score =
+      hasRate && amountCents.length === 1 && !isBaseAmount ? PRINTED_VAT_SCORE : UNCONFIRMED_SCORE;
     return [...readAsVat(cents, rate, score, context), ...(hasRate ? readAsBase(cents, rate) : [])];
   });
 }
@@ -135,9 +145,25 @@ function readStatedRate(vatRows: VatRow[], rate: VatRate, { totalCents }: Contex
   return [{ rate, ...splitGrossCents(totalCents, rate), score: UNCONFIRMED_SCORE }];
 }
 
+/** Recovers an illegible rate row from the table's total row and the other rate's row. */
+function subtractOtherRate(vatRows: VatRow[], rate: VatRate, context: Context): Candidate[] {
+  const { tableTotalCents } = context;
+  return vatRows
+    .flatMap(({ splits }) => splits.filter((split) => split.rate !== rate))
+    .flatMap((otherSplit) =>
+      tableTotalCents.map((totalNetCents) => ({
+        rate,
+        netCents: totalNetCents - otherSplit.netCents,
+        vatCents: Math.min(...tableTotalCents) - otherSplit.vatCents,
+        score: PRINTED_VAT_SCORE + 1,
+      })),
+    )
+    .filter(fitsRate);
+}
+
 function calculateRemainderCents(splits: RatedSplit[], { totalCents }: Context): number {
   if (totalCents === null) return NaN;
-  return totalCents - sumBy(splits, ({ netCents, vatCents }) => netCents + vatCents);
+  return totalCents - sumGrossCents(splits);
 }
 
 function scoreCombination(candidates: Candidate[], context: Context): number {
@@ -152,10 +178,6 @@ function scoreCombination(candidates: Candidate[], context: Context): number {
 }
 
 /** Checks whether the VAT table's total row shows that no rate was missed. */
-function isConfirmedByTotalRow(splits: RatedSplit[], entries: Entry[]): boolean {
-  const vatCents = sumBy(splits, (split) => split.vatCents);
-  return (
-    vatCents > 0 &&
-    entries.some(({ kind, columnCents }) => kind === 'total' && columnCents.includes(vatCents))
-  );
+function hasAllRates(splits: RatedSplit[], { tableTotalCents }: Context): boolean {
+  return splits.length > 0 && tableTotalCents.includes(sumBy(splits, ({ vatCents }) => vatCents));
 }
