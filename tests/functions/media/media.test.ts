@@ -3,13 +3,10 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { deleteApp, initializeApp } from 'firebase-admin/app';
-
 import { createDirectoryStorage } from '../../../dev/functions/directoryStorage';
-import { createServerContext } from '../../../functions/src/core/serverContext';
 import { createMediaFunctions } from '../../../functions/src/media/mediaFunctions';
 import { MAX_MEDIA_BYTES } from '../../../src/domain/media';
-import { createUserFields } from '../notifications/notificationFixture';
+import { setUpDatabase } from '../../support/server/testDatabase';
 
 const PDF = Buffer.from('%PDF-1.7 first receipt');
 const OTHER_PDF = Buffer.from('%PDF-1.7 second receipt');
@@ -21,8 +18,7 @@ const USERS = {
   ivo: { role: 'crew', active: false },
 };
 
-const app = initializeApp({ projectId: 'demo-media' }, 'media');
-const context = createServerContext(app);
+const { context, seedDocument } = setUpDatabase('demo-media');
 
 let directory;
 let storage;
@@ -46,7 +42,7 @@ function createPdf(byteCount) {
 
 beforeAll(async () => {
   for (const [uid, fields] of Object.entries(USERS)) {
-    await context.firestore.doc(`users/${uid}`).set(createUserFields(fields));
+    await seedDocument(`users/${uid}`, fields);
   }
 });
 
@@ -57,8 +53,6 @@ beforeEach(async () => {
 });
 
 afterEach(() => rm(directory, { recursive: true }));
-
-afterAll(() => deleteApp(app));
 
 describe('uploadMedia', () => {
   it('stores the file and returns its URL', async () => {

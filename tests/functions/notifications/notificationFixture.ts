@@ -5,21 +5,9 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { createServerContext } from '../../../functions/src/core/serverContext';
 import { createNotificationFunctions } from '../../../functions/src/notifications/notificationFunctions';
 import { parseDocument } from '../../../src/domain/collections';
+import { createStoredFields } from '../../support/server/storedFields';
 
 export const NOW = Date.parse('2027-01-10T12:00+01:00');
-
-export function createUserFields(fields) {
-  return {
-    email: 'crew@example.com',
-    name: 'Crew member',
-    role: 'crew',
-    employment: 'employee',
-    contractHoursPerWeek: 40,
-    leaveBalanceHours: 100,
-    active: true,
-    ...fields,
-  };
-}
 
 /** Runs the triggers' handlers on demand, in a project of its own that has users anna and bram. */
 export async function createNotificationFixture() {
@@ -31,8 +19,8 @@ export async function createNotificationFixture() {
 
   await firestore
     .batch()
-    .set(firestore.doc('users/anna'), createUserFields({ pushTokens: ['fcm:anna'] }))
-    .set(firestore.doc('users/bram'), createUserFields({ pushTokens: ['apns:bram'] }))
+    .set(firestore.doc('users/anna'), createStoredFields('users', { pushTokens: ['fcm:anna'] }))
+    .set(firestore.doc('users/bram'), createStoredFields('users', { pushTokens: ['apns:bram'] }))
     .set(firestore.doc('projects/gala'), { name: 'Winter Gala' })
     .commit();
 

@@ -122,6 +122,22 @@ describe('claimPushTokens', () => {
     expect(await fixture.getPushTokens('bram')).toEqual(['fcm:anna']);
   });
 
+  it.each([
+    ['in order', [0, 1]],
+    ['in reverse order', [1, 0]],
+  ])('keeps the later of two claims when their events arrive %s', async (_, eventIndexes) => {
+    const events = [
+      await fixture.writeDocument('users/anna', { pushTokens: ['fcm:phone'] }),
+      await fixture.writeDocument('users/bram', { pushTokens: ['fcm:phone'] }),
+    ];
+    await fixture.writeDocument('users/anna', { leaveBalanceHours: 80 });
+
+    for (const index of eventIndexes) await fixture.triggers.claimPushTokens.run(events[index]);
+
+    expect(await fixture.getPushTokens('anna')).toEqual([]);
+    expect(await fixture.getPushTokens('bram')).toEqual(['fcm:phone']);
+  });
+
   it('ignores an event whose user no longer has the token', async () => {
     const event = await fixture.writeDocument('users/bram', { pushTokens: ['fcm:anna'] });
     await fixture.writeDocument('users/bram', { pushTokens: [] });
