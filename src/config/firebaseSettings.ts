@@ -1,4 +1,4 @@
-const DEFAULT_FUNCTIONS_REGION = 'europe-west1';
+import { DEFAULT_FUNCTIONS_REGION } from '@/domain/api/callables';
 
 export interface FirebaseSettings {
   firebaseOptions: { apiKey: string; projectId: string; appId: string };

@@ -1,26 +1,23 @@
-type HexColor = `#${string}`;
+import type { HexColor } from 'react-native-android-widget';
 
-export interface WidgetColors {
-  backgroundStart: HexColor;
-  backgroundEnd: HexColor;
-  text: HexColor;
-  secondaryText: HexColor;
-  primary: HexColor;
+import { themes, type Theme } from '@/theme/themes';
+
+type ColorName = 'backgroundStart' | 'backgroundEnd' | 'text' | 'secondaryText' | 'primary';
+
+export type WidgetColors = Record<ColorName, HexColor>;
+
+function getWidgetColors({ colors, tones }: Theme): WidgetColors {
+  // The theme types its hexadecimal colours as plain strings.
+  return {
+    backgroundStart: tones.primary.tint,
+    backgroundEnd: colors.surface,
+    text: colors.text,
+    secondaryText: colors.textSecondary,
+    primary: tones.primary.color,
+  } as WidgetColors;
 }
 
-export const WIDGET_COLORS: Record<'light' | 'dark', WidgetColors> = {
-  light: {
-    backgroundStart: '#E3F0FC',
-    backgroundEnd: '#FFFFFF',
-    text: '#12162A',
-    secondaryText: '#555B6E',
-    primary: '#0667B3',
-  },
-  dark: {
-    backgroundStart: '#17304D',
-    backgroundEnd: '#1A2033',
-    text: '#F2F4FB',
-    secondaryText: '#A3ABC2',
-    primary: '#6CB8FF',
-  },
+export const WIDGET_COLORS = {
+  light: getWidgetColors(themes.light),
+  dark: getWidgetColors(themes.dark),
 };
