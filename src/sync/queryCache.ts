@@ -14,7 +14,7 @@ export interface QueryCache {
   load(queryKey: string): Promise<void>;
   applySnapshot(queryKey: string, snapshot: QuerySnapshot): void;
   /** Resolves when the results in memory have been written, or could not be. */
-  flush(): Promise<void>;
+  flushResults(): Promise<void>;
   removeWhere(shouldRemove: (queryKey: string, syncedAt: number) => boolean): Promise<void>;
   /** Runs `write`. When it fails, frees the cache's disk space and runs it once more. */
   writeWithEviction(write: () => Promise<void>): Promise<void>;
@@ -37,7 +37,7 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
     store.setState(({ results }) => ({ results: { ...results, [queryKey]: result } }));
   }
 
-  function flush(): Promise<void> {
+  function flushResults(): Promise<void> {
     return runExclusively(async () => {
       for (const queryKey of unsavedQueryKeys) {
         unsavedQueryKeys.delete(queryKey);
@@ -49,7 +49,7 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
 
   return {
     store,
-    flush,
+    flushResults,
 
     async load(queryKey) {
       if (getResult(queryKey)) return;
@@ -61,7 +61,7 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
       setResult(queryKey, applySnapshot(getResult(queryKey), snapshot, services.clock.now()));
       unsavedQueryKeys.add(queryKey);
       // The screen renders the change before the result is serialized.
-      void delay(0).then(flush);
+      void delay(0).then(flushResults);
     },
 
     removeWhere(shouldRemove) {
@@ -89,7 +89,7 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
 
     close() {
       isClosed = true;
-      return flush();
+      return flushResults();
     },
   };
 }

@@ -10,8 +10,8 @@ import type { QueryCache } from './queryCache';
 
 /** Keeps one query's cached result equal to the server's while it is attached. */
 export interface Subscription {
-  attach(): void;
-  detach(): void;
+  attachListener(): void;
+  detachListener(): void;
 }
 
 function restrictToDelta(query: Query, deltaStart: number | null): Query {
@@ -32,8 +32,8 @@ export function createSubscription(
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
 
-  function attach(): void {
-    detach();
+  function attachListener(): void {
+    detachListener();
     const listenedAt = services.clock.now();
     const deltaStart = getDeltaStart(query, cache.store.getState().results[query.key], listenedAt);
     let isComplete = deltaStart === null;
@@ -48,20 +48,20 @@ export function createSubscription(
       onUnconfirmed: () => onStatus('waiting'),
       onInvalidDocument: services.reportError,
       onError(error) {
-        detach();
+        detachListener();
         failureCount += 1;
-        retryTimer = setTimeout(attach, calculateRetryDelayMs(failureCount));
+        retryTimer = setTimeout(attachListener, calculateRetryDelayMs(failureCount));
         if (!isPermissionError(error)) services.reportError(error);
         onStatus(isPermissionError(error) ? 'denied' : 'failed');
       },
     });
   }
 
-  function detach(): void {
+  function detachListener(): void {
     clearTimeout(retryTimer);
     stopListening?.();
     stopListening = undefined;
   }
 
-  return { attach, detach };
+  return { attachListener, detachListener };
 }

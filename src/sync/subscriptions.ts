@@ -45,7 +45,7 @@ export function createSubscriptions(
   function attachWhenReady({ query, subscription, isLoaded }: Watch): void {
     if (!isLoaded) return;
     setStatus(query, 'waiting');
-    if (isStarted && !isReconnecting) subscription.attach();
+    if (isStarted && !isReconnecting) subscription.attachListener();
   }
 
   function addWatch(query: Query, readyToLoad: Promise<unknown>): Watch {
@@ -67,7 +67,7 @@ export function createSubscriptions(
   }
 
   function removeWatch({ query, subscription }: Watch): void {
-    subscription.detach();
+    subscription.detachListener();
     watchesByKey.delete(query.key);
     cache.store.setState(({ watchedQueries }) => ({
       watchedQueries: omit(watchedQueries, [query.key]),
@@ -75,7 +75,7 @@ export function createSubscriptions(
   }
 
   function detachAll(): void {
-    watchesByKey.forEach(({ subscription }) => subscription.detach());
+    watchesByKey.forEach(({ subscription }) => subscription.detachListener());
   }
 
   return {

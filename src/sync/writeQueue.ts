@@ -182,7 +182,7 @@ export async function openWriteQueue(
       const reflected = store.getState().mutations.filter(isReflected);
       if (reflected.length === 0) return;
       // With the cache on disk first, an offline launch always has the change in one of the two.
-      await cache.flush();
+      await cache.flushResults();
       for (const mutation of reflected) {
         await runExclusively(async () => {
           if (isCurrent(mutation)) await removeMutation(mutation);
