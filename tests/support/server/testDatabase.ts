@@ -34,7 +34,7 @@ export function getTokenClaims(userId: TestUserId) {
 }
 
 /** Connects the Admin SDK to `projectId` for one test file. */
-export function setUpDatabase(projectId: string) {
+function setUpDatabase(projectId: string) {
   const app = initializeApp({ projectId }, projectId);
   const context = createServerContext(app);
   afterAll(() => deleteApp(app));
