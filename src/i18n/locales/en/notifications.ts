@@ -1,1 +1,4 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  bellWithUnread: 'Notifications, {{count}} unread',
+} as const;
