@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import Svg, { Ellipse, Path, Rect } from 'react-native-svg';
+import Svg, { Ellipse, G, Path, Rect } from 'react-native-svg';
 
 import { stageColors } from '@/theme/tokens';
 
@@ -14,11 +14,13 @@ export function AppLogo({ size = 88 }: { size?: number }) {
       style={{ width: size, height: size, borderRadius: size * 0.26 }}
     >
       <Svg width={size} height={size} viewBox="0 0 100 100">
-        <Path d="M44 38h12l19 34H25z" fill={stageColors.lens} opacity={0.32} />
-        <Path d="M47.5 38h5L61 72H39z" fill={stageColors.lens} opacity={0.22} />
-        <Ellipse cx={50} cy={72} rx={25} ry={7} fill={stageColors.lightPool} />
-        <Rect x={42} y={20} width={16} height={14} rx={5} fill={stageColors.lens} />
-        <Rect x={40} y={35} width={20} height={4} rx={2} fill={stageColors.lens} />
+        <Path d="M31.5 44.4l14.2-7.6L79.6 72 35.2 75z" fill={stageColors.lens} opacity={0.3} />
+        <Path d="M35.5 42.3l6.2-3.4L67 74H46z" fill={stageColors.lens} opacity={0.22} />
+        <Ellipse cx={58} cy={74} rx={23} ry={7} fill={stageColors.lightPool} />
+        <G transform="translate(33 30) rotate(-28)" fill={stageColors.lens}>
+          <Path d="M-9 6V-6a7 7 0 0 1 7-7h4a7 7 0 0 1 7 7V6z" />
+          <Rect x={-11} y={8} width={22} height={4.5} rx={2} />
+        </G>
       </Svg>
     </LinearGradient>
   );

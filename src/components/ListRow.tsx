@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flex: 1 },
+  texts: { flex: 1, gap: 2 },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -80,17 +80,17 @@ export function createFormatters(locale: Locale): Formatters {
 
   function formatPattern(date: string, pattern: string): string {
     // date-fns ends abbreviated Dutch months with a period.
-    const text = format(toDatetime(date), pattern, { locale: dateLocale }).replace('.', '');
-    return upperFirst(text);
+    return format(toDatetime(date), pattern, { locale: dateLocale }).replace('.', '');
   }
 
   const formatDate: Formatters['formatDate'] = (date, style = 'short') =>
-    formatPattern(date, DATE_PATTERNS[style]);
+    upperFirst(formatPattern(date, DATE_PATTERNS[style]));
 
   const formatDateRange: Formatters['formatDateRange'] = (from, to, style = 'dayMonth') => {
     if (from === to) return formatDate(from, style);
     const startPatterns = getMonth(from) === getMonth(to) ? RANGE_START_PATTERNS : DATE_PATTERNS;
-    return `${formatPattern(from, startPatterns[style])} – ${formatDate(to, style)}`;
+    const startText = upperFirst(formatPattern(from, startPatterns[style]));
+    return `${startText} – ${formatPattern(to, DATE_PATTERNS[style])}`;
   };
 
   function formatRelativeDay(date: string, today: string): string {
@@ -130,7 +130,7 @@ export function createFormatters(locale: Locale): Formatters {
     formatDate,
     formatRelativeDay,
     formatDateRange,
-    formatMonth: (month) => formatPattern(getMonthStartDate(month), 'LLLL yyyy'),
+    formatMonth: (month) => upperFirst(formatPattern(getMonthStartDate(month), 'LLLL yyyy')),
     formatWeek,
     formatDuration,
     formatEuros: (cents) => euroFormat.format(cents / 100),

@@ -1,1 +1,41 @@
-export const signIn = {} as const;
+export const signIn = {
+  appName: 'Showday',
+  tagline: 'Your shifts, hours and receipts',
+  title: 'Sign in',
+  email: 'Email',
+  password: 'Password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  submit: 'Sign in',
+  forgotPassword: 'Forgot password?',
+  accountHint: 'Your administrator creates your account.',
+  emailRequired: 'Enter your email address.',
+  emailInvalid: 'This doesn’t look like an email address.',
+  passwordRequired: 'Enter your password.',
+  failure: {
+    wrongCredentials: 'Wrong credentials',
+    deactivated: 'Account deactivated',
+    offline: 'Connect to sign in',
+    tooManyAttempts: 'Too many attempts. Wait a few minutes, or reset your password.',
+    noAccess: 'This account has no access to Showday. Ask your administrator.',
+    unknown: 'Signing in did not work. Try again.',
+  },
+  notice: {
+    deactivated: {
+      title: 'Account deactivated',
+      message: 'You were signed out. Ask your administrator if this is a mistake.',
+    },
+    sessionEnded: {
+      title: 'You were signed out',
+      message: 'Sign in again. Changes that had not synced are still on this phone.',
+    },
+  },
+  reset: {
+    title: 'Reset your password',
+    message: 'We’ll email you a link to choose a new one.',
+    submit: 'Send link',
+    sentTitle: 'Check your inbox',
+    sentMessage: 'If {{email}} has an account, the link is on its way.',
+    tooManyAttempts: 'Too many requests. Wait a few minutes and try again.',
+  },
+} as const;

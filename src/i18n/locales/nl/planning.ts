@@ -1,4 +1,46 @@
 import type { Translation } from '../../translation';
 import type { planning as english } from '../en/planning';
 
-export const planning: Translation<typeof english> = {};
+export const planning: Translation<typeof english> = {
+  greeting: {
+    morning: 'Goedemorgen, {{name}}',
+    afternoon: 'Goedemiddag, {{name}}',
+    evening: 'Goedenavond, {{name}}',
+  },
+  nextShift: 'Volgende dienst',
+  currentShift: 'Huidige dienst',
+  startsIn: 'Over {{duration}}',
+  endsIn: 'Nog {{duration}}',
+  openInMaps: 'Open in Kaarten',
+  yourCallTime: 'Je calltijd is {{time}}',
+  empty: {
+    title: 'Geen komende diensten',
+    message: 'Nieuwe diensten verschijnen hier zodra je planner ze inplant.',
+    action: 'Geef je beschikbaarheid door',
+  },
+  shift: {
+    title: 'Dienst',
+    edit: 'Dienst bewerken',
+    location: 'Locatie',
+    notes: 'Notities',
+    projectDetails: 'Projectdetails',
+    projectContents: 'Crew, materiaal en taken',
+    callsheetContents: 'Calltijden, logistiek en contacten',
+    noCallsheet: 'Geen voor deze dag',
+    notFoundTitle: 'Deze dienst bestaat niet meer',
+    notFoundMessage: 'De dienst is geannuleerd of naar een collega gegaan.',
+  },
+  callsheet: {
+    title: 'Callsheet',
+    share: 'Callsheet delen',
+    callTimes: 'Calltijden',
+    logistics: 'Logistiek',
+    contacts: 'Contacten',
+    call: 'Bel {{name}}',
+    message: 'Stuur een bericht naar {{name}}',
+    email: 'Mail {{name}}',
+    emptyTitle: 'Nog niets te zien',
+    emptyMessage: 'Calltijden, logistiek en contacten verschijnen zodra je planner ze toevoegt.',
+    notFoundTitle: 'Deze callsheet bestaat niet meer',
+  },
+};

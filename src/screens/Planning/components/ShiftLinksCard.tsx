@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import ProjectIcon from 'lucide-react-native/icons/folder';
+import { useTranslation } from 'react-i18next';
+
+import { IconSquare } from '@/components/IconSquare';
+import { ListRow } from '@/components/ListRow';
+import { RowCard } from '@/components/RowCard';
+import type { Shift } from '@/domain/schemas/shift';
+import { getToneForId } from '@/theme/getToneForId';
+
+import { useShiftCallsheet } from '../hooks/useShiftCallsheet';
+
+const MISSING_CALLSHEET_KEYS = {
+  ready: 'planning.shift.noCallsheet',
+  loading: 'common.loading',
+  offline: 'common.offline.title',
+  error: 'common.loadFailed.title',
+} as const;
+
+export function ShiftLinksCard({ shift, isOwn }: { shift: Shift; isOwn: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { callsheet, status } = useShiftCallsheet(shift);
+
+  function describeCallsheet(): string {
+    if (callsheet === null) return t(MISSING_CALLSHEET_KEYS[status]);
+    const ownTimes = callsheet.callTimes
+      .filter(({ userId }) => isOwn && userId === shift.userId)
+      .map(({ time }) => time);
+    if (ownTimes.length === 0) return t('planning.shift.callsheetContents');
+    return t('planning.yourCallTime', { time: ownTimes.sort().join(', ') });
+  }
+
+  return (
+    <RowCard>
+      <ListRow
+        title={t('planning.callsheet.title')}
+        subtitle={describeCallsheet()}
+        leading={<IconSquare icon={ClipboardList} tone={callsheet ? 'primary' : 'neutral'} />}
+        onPress={
+          callsheet
+            ? () => navigation.navigate('Callsheet', { callsheetId: callsheet.id })
+            : undefined
+        }
+      />
+      <ListRow
+        title={t('planning.shift.projectDetails')}
+        subtitle={t('planning.shift.projectContents')}
+        leading={<IconSquare icon={ProjectIcon} tone={getToneForId(shift.projectId)} />}
+        onPress={() => navigation.navigate('ProjectDetail', { projectId: shift.projectId })}
+      />
+    </RowCard>
+  );
+}

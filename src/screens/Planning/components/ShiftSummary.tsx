@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/Text';
+import type { Shift } from '@/domain/schemas/shift';
+import { useDocument } from '@/hooks/useDocument';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/tokens';
+
+import { CountdownBadge } from './CountdownBadge';
+
+interface ShiftSummaryProps {
+  shift: Shift;
+  now: number;
+  caption: string;
+  /** The lines below the project's name. */
+  children: ReactNode;
+}
+
+export function ShiftSummary({ shift, now, caption, children }: ShiftSummaryProps) {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useFormatters();
+  const project = useDocument('projects', shift.projectId).document;
+
+  return (
+    <View>
+      <View style={styles.captionRow}>
+        <Text variant="caption" color="secondary">
+          {caption}
+        </Text>
+        <CountdownBadge shift={shift} now={now} />
+      </View>
+      <Text variant="figure">{formatTimeRange(shift.start, shift.end)}</Text>
+      <Text variant="rowTitle" style={styles.projectName}>
+        {project?.name ?? t('common.unknownProject')}
+      </Text>
+      <View style={styles.lines}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  captionRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginBottom: spacing.xs,
+  },
+  projectName: { fontSize: 17, lineHeight: 23 },
+  lines: { gap: spacing.xs, marginTop: spacing.sm },
+});
