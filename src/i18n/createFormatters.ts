@@ -20,8 +20,9 @@ import { common as englishWords } from './locales/en/common';
 import { common as dutchWords } from './locales/nl/common';
 
 const LOCALE_DATA = {
-  en: { languageTag: 'en-GB', dateLocale: enGB, words: englishWords },
-  nl: { languageTag: 'nl-NL', dateLocale: nl, words: dutchWords },
+  en: { languageTag: 'en-GB', dateLocale: enGB, shortWeekdayToken: 'EEE', words: englishWords },
+  // Dutch abbreviates a weekday to 2 letters.
+  nl: { languageTag: 'nl-NL', dateLocale: nl, shortWeekdayToken: 'EEEEEE', words: dutchWords },
 };
 
 const DATE_PATTERNS = {
@@ -74,13 +75,14 @@ export interface Formatters {
 }
 
 export function createFormatters(locale: Locale): Formatters {
-  const { languageTag, dateLocale, words } = LOCALE_DATA[locale];
+  const { languageTag, dateLocale, shortWeekdayToken, words } = LOCALE_DATA[locale];
   const euroFormat = new Intl.NumberFormat(languageTag, { style: 'currency', currency: 'EUR' });
   const numberFormat = new Intl.NumberFormat(languageTag, { maximumFractionDigits: 2 });
 
   function formatPattern(date: string, pattern: string): string {
+    const localPattern = pattern.replace(/\bEEE\b/, shortWeekdayToken);
     // date-fns ends abbreviated Dutch months with a period.
-    return format(toDatetime(date), pattern, { locale: dateLocale }).replace('.', '');
+    return format(toDatetime(date), localPattern, { locale: dateLocale }).replace('.', '');
   }
 
   const formatDate: Formatters['formatDate'] = (date, style = 'short') =>
