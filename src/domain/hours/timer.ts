@@ -1,3 +1,5 @@
+import { minBy } from 'es-toolkit/array';
+
 import { HOUR_MS, MINUTE_MS, toLocalDate } from '../dates';
 import type { Shift } from '../schemas/shift';
 import type { TimeEntry } from '../schemas/timeEntry';
@@ -7,12 +9,21 @@ export const SECOND_MS = 1000;
 export const LONG_ENTRY_MS = 16 * HOUR_MS;
 /** firestore.rules enforces the same value. */
 export const MAX_ENTRY_MS = 24 * HOUR_MS;
+const EARLY_CLOCK_IN_MS = 2 * HOUR_MS;
 
 interface TimerStart {
   id: string;
   userId: string;
   start: number;
   shift: Shift | null;
+}
+
+/** Of the shifts that are in progress or about to start, returns the one with the nearest start. */
+export function findShiftForClockIn(shifts: readonly Shift[], now: number): Shift | null {
+  const candidates = shifts.filter(
+    ({ start, end }) => start - EARLY_CLOCK_IN_MS <= now && now < end,
+  );
+  return minBy(candidates, ({ start }) => Math.abs(start - now)) ?? null;
 }
 
 export function createRunningEntry({ id, userId, start, shift }: TimerStart): TimeEntry {

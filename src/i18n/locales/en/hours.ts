@@ -81,7 +81,6 @@ export const hours = {
     title: 'Overtime',
     balance: 'Overtime balance',
     explanation: 'The hours above your contract, week by week. A shorter week takes nothing off.',
-    weekTitle: 'Week {{number}}',
     weekDetail: '{{total}} of {{contract}}',
     emptyTitle: 'No overtime',
     emptyMessage: 'A week appears here when you work more than your contract hours.',
@@ -90,7 +89,9 @@ export const hours = {
   timesheet: {
     action: 'Share timesheet',
     actionHint: 'A month of your hours as a PDF',
-    chooseMonth: 'Choose a month',
+    previousMonth: 'Previous month',
+    nextMonth: 'Next month',
+    share: 'Share PDF',
     entryCount_one: '{{count}} entry',
     entryCount_other: '{{count}} entries',
     title: 'Timesheet',

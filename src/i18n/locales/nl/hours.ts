@@ -85,7 +85,6 @@ export const hours: Translation<typeof english> = {
     title: 'Overuren',
     balance: 'Saldo overuren',
     explanation: 'De uren boven je contract, per week. Een kortere week gaat er niet van af.',
-    weekTitle: 'Week {{number}}',
     weekDetail: '{{total}} van {{contract}}',
     emptyTitle: 'Geen overuren',
     emptyMessage: 'Hier verschijnt een week als je meer werkt dan je contracturen.',
@@ -94,7 +93,9 @@ export const hours: Translation<typeof english> = {
   timesheet: {
     action: 'Urenstaat delen',
     actionHint: 'Je uren van een maand als pdf',
-    chooseMonth: 'Kies een maand',
+    previousMonth: 'Vorige maand',
+    nextMonth: 'Volgende maand',
+    share: 'Pdf delen',
     entryCount_one: '{{count}} regel',
     entryCount_other: '{{count}} regels',
     title: 'Urenstaat',

@@ -1,0 +1,38 @@
+import { toLocalDate } from '../dates';
+import type { Shift } from '../schemas/shift';
+import type { TimeEntry } from '../schemas/timeEntry';
+
+type Interval = Pick<TimeEntry, 'start' | 'end'>;
+
+/** An interval without an end lasts until `now`. Intervals that only touch do not overlap. */
+function hasOverlap(first: Interval, second: Interval, now: number): boolean {
+  return first.start < (second.end ?? now) && second.start < (first.end ?? now);
+}
+
+export function findOverlappingEntry(
+  entries: readonly TimeEntry[],
+  candidate: Interval & { id: string },
+  now: number,
+): TimeEntry | undefined {
+  return entries.find(
+    (entry) => !entry.deleted && entry.id !== candidate.id && hasOverlap(entry, candidate, now),
+  );
+}
+
+function isEntryForShift(entry: TimeEntry, shift: Shift, now: number): boolean {
+  if (entry.deleted) return false;
+  if (hasOverlap(entry, shift, now)) return true;
+  return entry.shiftId === shift.id && entry.date === toLocalDate(shift.start);
+}
+
+/** Returns the ended shifts for which no entry exists, latest first. */
+export function listShiftsWithoutHours(
+  shifts: readonly Shift[],
+  entries: readonly TimeEntry[],
+  now: number,
+): Shift[] {
+  return shifts
+    .filter((shift) => shift.end <= now)
+    .filter((shift) => !entries.some((entry) => isEntryForShift(entry, shift, now)))
+    .sort((first, second) => second.start - first.start);
+}

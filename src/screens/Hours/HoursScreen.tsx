@@ -1,0 +1,126 @@
+import Clock from 'lucide-react-native/icons/clock';
+import Plus from 'lucide-react-native/icons/plus';
+import { useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { CardList } from '@/components/CardList';
+import { EmptyState } from '@/components/EmptyState';
+import { PendingChangesBanner } from '@/components/PendingChangesBanner';
+import { QueryState } from '@/components/QueryState';
+import { Screen } from '@/components/Screen';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
+import { getMonth, getWeekEndDate, getWeekStartDate, toLocalDate } from '@/domain/dates';
+import { selectFinishedEntries } from '@/domain/hours/totals';
+import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useNow } from '@/hooks/useNow';
+import { useSessionQuery } from '@/hooks/useQuery';
+import { useSession } from '@/hooks/useSession';
+import type { ScreenProps } from '@/types/navigation';
+
+import { BalanceCard } from './components/BalanceCard';
+import { DeleteEntrySheet } from './components/DeleteEntrySheet';
+import { EntryRow } from './components/EntryRow';
+import { LongTimerBanner } from './components/LongTimerBanner';
+import { ShiftsWithoutHours } from './components/ShiftsWithoutHours';
+import { TimerCard } from './components/TimerCard';
+import { TimesheetCard } from './components/TimesheetCard';
+import { WeekCard } from './components/WeekCard';
+import { useShiftsWithoutHours } from './hooks/useShiftsWithoutHours';
+
+export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
+  const { t } = useTranslation();
+  const { refresh } = useSession();
+  const now = useNow();
+  const today = toLocalDate(now);
+  // Null follows the current week, also when the app stays open past Sunday.
+  const [otherWeekStartDate, setOtherWeekStartDate] = useState<string | null>(null);
+  const weekStartDate = otherWeekStartDate ?? getWeekStartDate(today);
+  const defaultDate = otherWeekStartDate ?? today;
+  const [deletion, setDeletion] = useState<{ entry: TimeEntry; isOpen: boolean } | null>(null);
+
+  const { documents: entries, status } = useSessionQuery('timeEntries');
+  const shiftsWithoutHours = useShiftsWithoutHours(weekStartDate, now);
+  const weekEntries = useMemo(
+    () => selectFinishedEntries(entries, weekStartDate, getWeekEndDate(weekStartDate)).reverse(),
+    [entries, weekStartDate],
+  );
+  const sections = useMemo(
+    () => [{ key: 'entries', title: t('hours.entries'), items: weekEntries }],
+    [weekEntries, t],
+  );
+  const renderEntry = useCallback(
+    (entry: TimeEntry) => (
+      <EntryRow entry={entry} onDelete={() => setDeletion({ entry, isOpen: true })} />
+    ),
+    [],
+  );
+
+  return (
+    <Screen
+      variant="tab"
+      title={t('common.tabs.hours')}
+      subtitle={<SyncStatusLine />}
+      body="fixed"
+      action={
+        <Button
+          label={t('hours.addEntry')}
+          icon={Plus}
+          variant="surface"
+          size="small"
+          onPress={() => navigation.navigate('TimeEntryForm', { date: defaultDate })}
+        />
+      }
+    >
+      <CardList
+        sections={sections}
+        renderItem={renderEntry}
+        onRefresh={refresh}
+        header={
+          <>
+            <PendingChangesBanner />
+            <LongTimerBanner now={now} />
+            <BalanceCard />
+            {status === 'ready' && (
+              <WeekCard
+                weekStartDate={weekStartDate}
+                weekEntries={weekEntries}
+                today={today}
+                onChangeWeek={(date) =>
+                  setOtherWeekStartDate(date === getWeekStartDate(today) ? null : date)
+                }
+              />
+            )}
+            <TimerCard now={now} />
+          </>
+        }
+        empty={
+          shiftsWithoutHours.length === 0 && (
+            <QueryState status={status} onRetry={refresh}>
+              <EmptyState
+                icon={Clock}
+                title={t('hours.week.emptyTitle')}
+                message={t('hours.week.emptyMessage')}
+                isCompact
+              />
+            </QueryState>
+          )
+        }
+        footer={
+          status === 'ready' && (
+            <>
+              <ShiftsWithoutHours shifts={shiftsWithoutHours} />
+              <TimesheetCard initialMonth={getMonth(defaultDate)} />
+            </>
+          )
+        }
+      />
+      {deletion && (
+        <DeleteEntrySheet
+          {...deletion}
+          onClose={() => setDeletion({ ...deletion, isOpen: false })}
+        />
+      )}
+    </Screen>
+  );
+}
