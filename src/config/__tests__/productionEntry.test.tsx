@@ -13,6 +13,7 @@ jest.mock('expo-splash-screen', () => ({
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('expo-mlkit-ocr', () => ({}));
 jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
