@@ -14,6 +14,14 @@ export function getQueueKeyPrefix(userId: string): string {
   return `queue/v1/${userId}/`;
 }
 
+export function getReceiptDraftKeyPrefix(userId: string): string {
+  return `receiptDrafts/v1/${userId}/`;
+}
+
+export function getPushRegistrationKey(userId: string): string {
+  return `push/v1/${userId}`;
+}
+
 export async function listKeys(storage: KeyValueStorage, prefix: string): Promise<string[]> {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }

@@ -11,6 +11,11 @@ const preferencesSchema = z.object({
   language: z.enum(['system', ...localeSchema.options]).default('system'),
   /** The users for whom this phone asks for Face ID at launch. */
   lockEnabledUserIds: z.array(z.string()).default([]),
+  /** The users who have turned off pushes to this phone. */
+  pushDisabledUserIds: z.array(z.string()).default([]),
+  /** The lead time of the reminder before each shift, or null for none. */
+  shiftReminderMinutes: z.number().nullable().default(null),
+  isTimerReminderEnabled: z.boolean().default(false),
 });
 
 /** Settings of this phone. They outlast a sign-out. */
@@ -24,15 +29,24 @@ export interface PreferencesStore extends StoreApi<Preferences> {
 
 export function createPreferencesStore(services: AppServices): PreferencesStore {
   const store = createStore<Preferences>(() => preferencesSchema.parse({}));
+  let previousUpdate: Promise<unknown> = Promise.resolve();
+
+  async function saveChanges(changes: Partial<Preferences>): Promise<void> {
+    const json = JSON.stringify({ ...store.getState(), ...changes });
+    await services.storage.setItem(PREFERENCES_KEY, json);
+    store.setState(changes);
+  }
+
   return {
     ...store,
     async load() {
       store.setState((await loadRecord(services, PREFERENCES_KEY, preferencesSchema)) ?? {});
     },
-    async update(changes) {
-      const json = JSON.stringify({ ...store.getState(), ...changes });
-      await services.storage.setItem(PREFERENCES_KEY, json);
-      store.setState(changes);
+    update(changes) {
+      // Each write contains all preferences, so overlapping writes would lose a change.
+      const update = previousUpdate.then(() => saveChanges(changes));
+      previousUpdate = Promise.allSettled([update]);
+      return update;
     },
   };
 }

@@ -20,6 +20,7 @@ import type { AppServices } from '@/services/appServices';
 import { createPreferencesStore, type PreferencesStore } from '@/store/preferencesStore';
 
 import type { SignOutNotice } from './accountMonitor';
+import { startDeviceSync } from './deviceSync';
 import { releaseDevice } from './releaseDevice';
 import { openUserSession, type UserSession } from './userSession';
 
@@ -51,6 +52,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
   const preferences = createPreferencesStore(services);
   let cleanup = Promise.resolve();
   let signInAttempt: Promise<SignInFailure | null> | null = null;
+  let stopDeviceSync: (() => void) | undefined;
   let isStopped = false;
 
   function getSession(): UserSession | null {
@@ -65,15 +67,17 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     const session = await openUserSession(services, savedSession, (notice) => {
       if (getSession() === session && !isStopped) void endSession(notice);
     });
-    if (isStopped) await session.close();
-    else store.setState({ status, session }, true);
+    if (isStopped) return session.close();
+    stopDeviceSync = startDeviceSync(services, session, preferences);
+    store.setState({ status, session }, true);
   }
 
   /** Each step runs whatever became of the one before it. */
   async function removeUserData(session: UserSession | null): Promise<void> {
+    stopDeviceSync?.();
     await Promise.all([session?.close(), removeSession(services).catch(reportError)]);
     await clearCache(services).catch(reportError);
-    await releaseDevice(services);
+    await releaseDevice(services, session, preferences.getState());
     await endAuthSession(firebase).catch(reportError);
   }
 
@@ -141,6 +145,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
 
     async stop() {
       isStopped = true;
+      stopDeviceSync?.();
       await getSession()?.close();
     },
   };
