@@ -15,6 +15,7 @@ import {
   type SessionQueries,
 } from './queries';
 import { createQueryCache } from './queryCache';
+import { openReceiptDrafts, type ReceiptDrafts } from './receiptDrafts';
 import { startSyncEngine } from './syncEngine';
 import { openWriteQueue, type WriteQueue } from './writeQueue';
 
@@ -26,6 +27,7 @@ export interface UserSession {
   store: SessionStore;
   cacheStore: CacheStore;
   queue: WriteQueue;
+  receiptDrafts: ReceiptDrafts;
   queries: SessionQueries;
   /** The first date that `queries` cover; older data needs one of the `crewQueries`. */
   startDate: string;
@@ -90,6 +92,7 @@ export async function openUserSession(
     store,
     cacheStore: cache.store,
     queue,
+    receiptDrafts: openReceiptDrafts(services, userId, { queue, cache }, firstRender),
     queries,
     startDate: getSessionStartDate(now),
     watch: engine.watch,
