@@ -11,3 +11,13 @@ jest.mock(
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
+
+// The libraries below depend on layout, gestures or animation, which a test does not have.
+jest.mock('@gorhom/bottom-sheet', () => require('../mocks/bottomSheet'));
+jest.mock('@shopify/flash-list', () => require('../mocks/flashList'));
+jest.mock('react-native-pager-view', () => require('../mocks/pagerView').PagerView);
+jest.mock(
+  'react-native-gesture-handler/ReanimatedSwipeable',
+  () => require('../mocks/swipeable').Swipeable,
+);
+jest.mock('sonner-native', () => require('../mocks/sonner'));

@@ -1,4 +1,5 @@
 const { getEmulatorEnvironment, TEST_EMULATORS } = require('../../../dev/emulators/emulatorSets');
+const { countCleanups, runCleanups } = require('../cleanup');
 
 Object.assign(process.env, getEmulatorEnvironment(TEST_EMULATORS));
 
@@ -13,3 +14,13 @@ globalThis.fetch = (url, options) => {
   headers.set('connection', 'close');
   return fetchWithKeepAlive(url, { ...options, headers });
 };
+
+let fileCleanupCount = 0;
+
+beforeEach(() => {
+  fileCleanupCount = countCleanups();
+  // Server updates arrive at any time, so they cannot be wrapped in act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+afterEach(() => runCleanups(fileCleanupCount));
+afterAll(() => runCleanups());

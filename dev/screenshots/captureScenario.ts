@@ -1,0 +1,106 @@
+import { memoize } from 'es-toolkit/function';
+import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+
+import type { Locale } from '@/domain/schemas/user';
+import type { ColorScheme } from '@/services/systemServices';
+
+import { DEMO_PASSWORD, getDemoEmail, type DemoUserId } from '../demo/people';
+import { createPhonePage, openLinkOnPage, PREVIEW_URL, signInOnPage } from './previewPage';
+import type { Scenario } from './scenario';
+import { createScenarioContext, waitUntilSettled } from './scenarioContext';
+
+const OUTPUT_DIRECTORY = 'screenshots';
+const DEFAULT_USER: DemoUserId = 'sam';
+
+export const HEIGHTS_BY_WIDTH = { '320': 640, '390': 844, '430': 932 };
+
+export interface CaptureOptions {
+  width: keyof typeof HEIGHTS_BY_WIDTH;
+  language: Locale;
+  schemes: ColorScheme[];
+}
+
+/** tsx wraps named functions in `__name`, also those that Playwright sends to the page. */
+const NAME_HELPER_SCRIPT = 'window.__name = (target) => target';
+
+function printPageErrors(page: Page, scenarioName: string): void {
+  const printError = (text: string): void =>
+    console.warn(`  ${scenarioName}: ${text.slice(0, 600)}`);
+  page.on('pageerror', (error) => printError(error.stack ?? error.message));
+  page.on('console', (message) => {
+    const text = message.text();
+    const isError = message.type() === 'error' || text.startsWith('The app reported an error');
+    if (isError && !text.includes('ERR_INTERNET_DISCONNECTED')) printError(text);
+  });
+}
+
+/** Returns a function that captures a scenario in each colour scheme. It signs each user in once. */
+export function createScenarioCapturer(
+  browser: Browser,
+  bundle: string,
+  { width, language, schemes }: CaptureOptions,
+): (scenario: Scenario) => Promise<void> {
+  async function createPage(options: BrowserContextOptions): Promise<Page> {
+    const page = await createPhonePage(browser, options);
+    await page.route(/\/index\.ts\.bundle/, (route) =>
+      route.fulfill({ body: bundle, contentType: 'text/javascript; charset=utf-8' }),
+    );
+    await page.addInitScript(NAME_HELPER_SCRIPT);
+    return page;
+  }
+
+  const getSignedInState = memoize(async (userId: DemoUserId) => {
+    const page = await createPage({});
+    printPageErrors(page, `sign-in of ${userId}`);
+    await page.goto(PREVIEW_URL);
+    await signInOnPage(page, getDemoEmail(userId), DEMO_PASSWORD);
+    await waitUntilSettled(page);
+    const storageState = await page.context().storageState();
+    await page.close();
+    return storageState;
+  });
+
+  async function runScenario(page: Page, scenario: Scenario): Promise<void> {
+    if (scenario.configure) {
+      await page.addInitScript(`window.configureShowday = ${scenario.configure}`);
+    }
+    await page.goto(PREVIEW_URL);
+    await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+    if (scenario.link) await openLinkOnPage(page, scenario.link);
+    await waitUntilSettled(page);
+    if (scenario.isOffline) await page.context().setOffline(true);
+    await scenario.steps?.(createScenarioContext(page, language));
+  }
+
+  async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
+    const suffix = `${language === 'en' ? '' : `-${language}`}${width === '390' ? '' : `-${width}`}`;
+    const path = `${OUTPUT_DIRECTORY}/${name}${suffix}-${variant}.png`;
+    await page.screenshot({ path });
+    console.log(path);
+  }
+
+  return async (scenario) => {
+    const { name, user = DEFAULT_USER } = scenario;
+    const page = await createPage({
+      storageState: user === null ? undefined : await getSignedInState(user),
+      viewport: { width: Number(width), height: HEIGHTS_BY_WIDTH[width] },
+      deviceScaleFactor: 2,
+      locale: language === 'nl' ? 'nl-NL' : 'en-GB',
+      colorScheme: schemes[0],
+    });
+    printPageErrors(page, name);
+    try {
+      await runScenario(page, scenario);
+      for (const colorScheme of schemes) {
+        await page.emulateMedia({ colorScheme });
+        await waitUntilSettled(page);
+        await saveScreenshot(page, name, colorScheme);
+      }
+    } catch (error) {
+      await saveScreenshot(page, name, 'failed');
+      throw error;
+    } finally {
+      await page.close();
+    }
+  };
+}

@@ -1,0 +1,7 @@
+import { seedDemoCompany } from '../demo/seedDemoCompany';
+import { runScript } from './runScript';
+
+runScript(async () => {
+  await seedDemoCompany();
+  console.log('The demo company is reset.');
+});

@@ -1,0 +1,122 @@
+import { once } from 'node:events';
+import { connect, createServer, type AddressInfo, type Server, type Socket } from 'node:net';
+import { setTimeout } from 'node:timers';
+
+import { LOOPBACK_HOST, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
+
+/**
+ * - `reset`: closes every connection, as in flight mode.
+ * - `blackhole`: accepts connections and never answers, as on a network without a route out.
+ */
+export type ProxyMode = 'pass' | 'reset' | 'blackhole';
+
+export interface EmulatorProxy {
+  ports: EmulatorPorts;
+  setMode(mode: ProxyMode): void;
+  /** Delays each direction by half of `roundTripMs`. */
+  setLatency(roundTripMs: number): void;
+  /**
+   * Delivers the next request whose bytes match `requestPattern`, then closes the connection in
+   * place of its response and resolves. The default matches a commit or a call with a mutation id.
+   */
+  dropNextResponse(requestPattern?: RegExp): Promise<void>;
+  resetConnections(): void;
+  close(): Promise<void>;
+}
+
+const HTTP2_FRAME_HEADER_BYTES = 9;
+const HTTP2_HEADERS_FRAME = 1;
+
+/** Tells a response from the pings and listener updates that share a gRPC connection. */
+function containsResponseHeaders(data: Buffer): boolean {
+  if (data.toString('latin1', 0, 5) === 'HTTP/') return true;
+  for (let offset = 0; offset + HTTP2_FRAME_HEADER_BYTES <= data.length;) {
+    if (data[offset + 3] === HTTP2_HEADERS_FRAME) return true;
+    offset += HTTP2_FRAME_HEADER_BYTES + data.readUIntBE(offset, 3);
+  }
+  return false;
+}
+
+/** Starts a loopback TCP proxy in front of each of `targetPorts`. */
+export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<EmulatorProxy> {
+  const servers: Server[] = [];
+  const sockets = new Set<Socket>();
+  let mode: ProxyMode = 'pass';
+  let latencyMs = 0;
+  let pendingDrop: { requestPattern: RegExp; onDropped(): void } | null = null;
+
+  function trackSocket(socket: Socket): Socket {
+    sockets.add(socket);
+    // The peer learns of an error through the close event that follows it.
+    return socket.on('error', () => socket.destroy()).on('close', () => sockets.delete(socket));
+  }
+
+  function scheduleTransfer(transfer: () => void): void {
+    if (mode === 'blackhole') return;
+    if (latencyMs === 0) transfer();
+    else setTimeout(transfer, latencyMs / 2);
+  }
+
+  function relayConnection(client: Socket, targetPort: number): void {
+    const target = trackSocket(connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true }));
+    let onDropped: (() => void) | null = null;
+
+    client.on('data', (data: Buffer) => {
+      if (mode === 'pass' && pendingDrop?.requestPattern.test(data.toString('latin1'))) {
+        onDropped = pendingDrop.onDropped;
+        pendingDrop = null;
+      }
+      scheduleTransfer(() => target.write(data));
+    });
+    target.on('data', (data: Buffer) => {
+      if (onDropped === null) {
+        scheduleTransfer(() => client.write(data));
+      } else if (containsResponseHeaders(data)) {
+        client.resetAndDestroy();
+        onDropped();
+      }
+    });
+    client.on('close', () => scheduleTransfer(() => target.end()));
+    target.on('close', () => scheduleTransfer(() => client.end()));
+  }
+
+  async function startServer(targetPort: number): Promise<number> {
+    const server = createServer({ noDelay: true }, (client) => {
+      trackSocket(client);
+      if (mode === 'reset') client.resetAndDestroy();
+      else relayConnection(client, targetPort);
+    });
+    servers.push(server);
+    await once(server.listen(0, LOOPBACK_HOST), 'listening');
+    return (server.address() as AddressInfo).port;
+  }
+
+  function resetConnections(): void {
+    for (const socket of sockets) socket.resetAndDestroy();
+  }
+
+  return {
+    ports: {
+      auth: await startServer(targetPorts.auth),
+      firestore: await startServer(targetPorts.firestore),
+      functions: await startServer(targetPorts.functions),
+    },
+    setMode(nextMode) {
+      // A connection that lost bytes in a blackhole cannot continue.
+      if (nextMode === 'reset' || (mode === 'blackhole' && nextMode === 'pass')) resetConnections();
+      mode = nextMode;
+    },
+    setLatency(roundTripMs) {
+      latencyMs = roundTripMs;
+    },
+    dropNextResponse: (requestPattern = /mutationId/i) =>
+      new Promise((onDropped) => {
+        pendingDrop = { requestPattern, onDropped };
+      }),
+    resetConnections,
+    async close() {
+      resetConnections();
+      await Promise.all(servers.map((server) => once(server.close(), 'close')));
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import type { ReactTestInstance } from 'react-test-renderer';
+
+import { toDatetime, toLocalDate, toLocalTime } from '@/domain/dates';
+
+import type { FakeServices } from '../../dev/fakes/fakeServices';
+
+type PickerOwner = Pick<FakeServices, 'dateTimePicker'>;
+
+/** Reveals the actions of the swipeable row that contains `element`. */
+export function swipeLeft(element: ReactTestInstance): void {
+  fireEvent(element, 'swipeLeft');
+}
+
+/** Swipes down the sheet that contains `element`. */
+export function dismissSheet(element: ReactTestInstance): void {
+  fireEvent(element, 'dismissSheet');
+}
+
+/** Pulls the most recently mounted list that can refresh. */
+export async function pullToRefresh(): Promise<void> {
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+}
+
+async function pickValue(
+  { dateTimePicker }: PickerOwner,
+  field: ReactTestInstance,
+  getDatetime: (currentDatetime: number) => number,
+): Promise<void> {
+  fireEvent.press(field);
+  const picker = dateTimePicker.getOpenPicker();
+  if (picker === null) throw new Error('Pressing the field did not open the date and time picker');
+  await act(async () => picker.onChange(new Date(getDatetime(picker.value.getTime()))));
+  if (dateTimePicker.presentation === 'inline') {
+    await act(async () =>
+      fireEvent.press(screen.getByRole('button', { name: /^(Done|Gereed|Klaar)$/ })),
+    );
+  }
+}
+
+/** Presses `field` and picks the YYYY-MM-DD `date`, in the iOS sheet or the Android dialog. */
+export function pickDate(
+  owner: PickerOwner,
+  field: ReactTestInstance,
+  date: string,
+): Promise<void> {
+  return pickValue(owner, field, (datetime) => toDatetime(date, toLocalTime(datetime)));
+}
+
+/** Presses `field` and picks the HH:mm `time`, in the iOS sheet or the Android dialog. */
+export function pickTime(
+  owner: PickerOwner,
+  field: ReactTestInstance,
+  time: string,
+): Promise<void> {
+  return pickValue(owner, field, (datetime) => toDatetime(toLocalDate(datetime), time));
+}
