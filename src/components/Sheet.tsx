@@ -29,6 +29,8 @@ export interface SheetProps {
   /** When false, the screen behind the sheet stays usable. */
   isModal?: boolean;
   canSwipeDown?: boolean;
+  /** Reports the height of a `content` sheet, so that the screen behind it can stay clear of it. */
+  onContentHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
@@ -45,6 +47,7 @@ function OpenSheet({
   height = 'content',
   isModal = true,
   canSwipeDown = true,
+  onContentHeightChange,
   children,
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
@@ -111,7 +114,12 @@ function OpenSheet({
         <View style={[contentStyle, styles.full]}>{content}</View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-          <View style={contentStyle}>{content}</View>
+          <View
+            style={contentStyle}
+            onLayout={(event) => onContentHeightChange?.(event.nativeEvent.layout.height)}
+          >
+            {content}
+          </View>
         </BottomSheetScrollView>
       )}
     </BottomSheetModal>

@@ -68,6 +68,8 @@ export interface Formatters {
   formatWeek: (weekStartDate: string) => string;
   /** 7h 30m */
   formatDuration: (minutes: number) => string;
+  /** 7h 30m for 7.5 */
+  formatHours: (hours: number) => string;
   /** €1,234.50 */
   formatEuros: (cents: number) => string;
   /** 199,105, with at most 2 decimals. */
@@ -135,6 +137,7 @@ export function createFormatters(locale: Locale): Formatters {
     formatMonth: (month) => upperFirst(formatPattern(getMonthStartDate(month), 'LLLL yyyy')),
     formatWeek,
     formatDuration,
+    formatHours: (hours) => formatDuration(hours * 60),
     formatEuros: (cents) => euroFormat.format(cents / 100),
     formatNumber: (value) => numberFormat.format(value),
   };
