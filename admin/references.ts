@@ -7,7 +7,7 @@ import { toLookupKey } from './parsing/textValues';
 import { readDocuments } from './storedDocuments';
 
 /** @throws ValueError, for `column`, unless exactly one document has the value. */
-export type Finder<Document> = (value: string, column: string) => Document;
+type Finder<Document> = (value: string, column: string) => Document;
 
 export function groupByKey<Value>(
   values: Value[],

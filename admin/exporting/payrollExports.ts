@@ -19,7 +19,7 @@ export interface ExportOptions {
   locale: Locale;
 }
 
-export interface ExportResult {
+interface ExportResult {
   csv: string;
   rowCount: number;
   /** The running time entries or draft receipts that were left out. */

@@ -8,7 +8,7 @@ export interface ImportCounts {
   unchanged: number;
 }
 
-export interface ImportBatch {
+interface ImportBatch {
   rowCount: number;
   /** Resolves to the outcome of each row. */
   write(): Promise<(keyof ImportCounts)[]>;

@@ -11,7 +11,7 @@ const MAX_HEADER_ROW_NUMBER = 50;
 /** The size of an Excel sheet. Empty rows do not count toward the row limit, so this bounds them. */
 const MAX_ROW_NUMBER = 1_048_576;
 
-export interface CsvRecords {
+interface CsvRecords {
   delimiter: string;
   header: NumberedRow<string[]>;
   records: NumberedRow<string[]>[];

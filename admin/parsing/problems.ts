@@ -14,7 +14,7 @@ export class ValueError extends AdminError {
   }
 }
 
-export interface Problem {
+interface Problem {
   /** The row as a spreadsheet numbers it, or the 1-based index in a JSON array. */
   rowNumber: number;
   column: string;
