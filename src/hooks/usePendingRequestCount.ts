@@ -1,0 +1,5 @@
+import { usePendingRequests } from './usePendingRequests';
+
+export function usePendingRequestCount(): number {
+  return usePendingRequests().requests.length;
+}
