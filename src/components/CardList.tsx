@@ -1,5 +1,13 @@
-import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -27,6 +35,9 @@ interface CardListProps<Item> {
   footer?: ReactNode;
   empty?: ReactNode;
   onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+  /** The list scrolls to its top when this changes, such as for a new search query. */
+  scrollResetKey?: string;
 }
 
 interface RowPosition {
@@ -46,11 +57,18 @@ export function CardList<Item extends { id: string }>({
   footer,
   empty,
   onRefresh,
+  onEndReached,
+  scrollResetKey,
 }: CardListProps<Item>) {
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
   const cells = useMemo(() => sections.flatMap(listCells), [sections]);
+  const listRef = useRef<FlashListRef<Cell<Item>>>(null);
+
+  useEffect(() => {
+    if (scrollResetKey !== undefined) listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   const renderCell = useCallback(
     ({ item: cell }: ListRenderItemInfo<Cell<Item>>): ReactElement =>
@@ -71,6 +89,7 @@ export function CardList<Item extends { id: string }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={cells}
       renderItem={renderCell}
       keyExtractor={getCellKey}
@@ -79,6 +98,7 @@ export function CardList<Item extends { id: string }>({
       ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}
       refreshControl={refreshControl}
+      onEndReached={onEndReached}
       // By default, a row that is inserted at the top stays above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
