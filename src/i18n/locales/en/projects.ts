@@ -1,1 +1,39 @@
-export const projects = {} as const;
+export const projects = {
+  title: 'Projects',
+  project: 'Project',
+  search: 'Search by name or client',
+  all: 'All projects',
+  mine: 'My projects',
+  status: { active: 'Active', planned: 'Planned', done: 'Finished' },
+  showOlder: 'Show older projects',
+  olderUnavailable: 'Older projects couldn’t be loaded.',
+  noOlder: 'There are no older projects.',
+  call: 'Call {{name}}',
+  callTimeCount_one: '{{count}} call time',
+  callTimeCount_other: '{{count}} call times',
+  quantity: '{{quantity}}×',
+  taskProgress: '{{doneCount}} of {{totalCount}} done',
+  notFound: 'This project no longer exists',
+  tabs: {
+    crew: 'Crew',
+    equipment: 'Equipment',
+    areas: 'Areas',
+    tasks: 'Tasks',
+    callsheets: 'Callsheets',
+  },
+  empty: {
+    all: { title: 'No projects', message: 'Projects appear here once they are planned.' },
+    mine: {
+      title: 'You’re not on a project',
+      message: 'You join a project with your first shift.',
+    },
+    crew: { title: 'No crew yet', message: 'Colleagues appear here once they have a shift.' },
+    equipment: { title: 'No equipment yet', message: 'Nothing is booked for this project.' },
+    areas: { title: 'No areas', message: 'This project isn’t divided into areas.' },
+    tasks: { title: 'No tasks', message: 'There is nothing to tick off for this project.' },
+    callsheets: {
+      title: 'No callsheets yet',
+      message: 'They appear here once your planner has made them.',
+    },
+  },
+} as const;

@@ -1,4 +1,40 @@
 import type { Translation } from '../../translation';
 import type { availability as english } from '../en/availability';
 
-export const availability: Translation<typeof english> = {};
+export const availability: Translation<typeof english> = {
+  title: 'Beschikbaarheid',
+  kinds: { available: 'Beschikbaar', partial: 'Deels', unavailable: 'Niet beschikbaar' },
+  availableBetween: 'Beschikbaar {{from}} – {{to}}',
+  status: {
+    unsent: 'Niet verstuurd',
+    pending: 'Aangevraagd',
+    accepted: 'Akkoord',
+    declined: 'Afgewezen',
+  },
+  plannerComment: 'Planner: “{{comment}}”',
+  shift: 'Dienst',
+  requests: 'Je aanvragen',
+  noRequests: 'Niets voor deze maand',
+  instruction: 'Tik op een dag, of op de eerste en laatste dag van een periode.',
+  selection_one: 'Tik op nog een dag voor een periode',
+  selection_other: '{{count}} dagen · gaat als aanvraag naar je planner',
+  pastDay: 'Deze dag is voorbij',
+  pastDayEmpty: 'Je hebt voor deze dag niets doorgegeven.',
+  from: 'Vanaf',
+  to: 'Tot',
+  nextDay: 'De volgende dag',
+  reason: 'Reden (optioneel)',
+  submit: 'Aanvraag versturen',
+  requestLeave_one: 'Verlof aanvragen voor deze dag',
+  requestLeave_other: 'Verlof aanvragen voor deze dagen',
+  sent: 'Aanvraag verstuurd',
+  queued: 'Opgeslagen. Wordt verstuurd als je online bent.',
+  unchanged: 'Dit heeft je planner al',
+  plannedShifts_one: 'Je hebt een dienst: {{date}}, {{times}}.',
+  plannedShifts_other: 'Je hebt {{count}} diensten. De eerste: {{date}}.',
+  errors: {
+    kindRequired: 'Kies of je kunt werken.',
+    sameTimes: 'Kies een andere eindtijd.',
+    tooManyDays: 'Kies maximaal {{count}} dagen per keer.',
+  },
+};

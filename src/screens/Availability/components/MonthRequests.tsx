@@ -1,0 +1,62 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconSquare } from '@/components/IconSquare';
+import { ListRow } from '@/components/ListRow';
+import { RowCard } from '@/components/RowCard';
+import { Section } from '@/components/Section';
+import { listAvailabilityPeriods } from '@/domain/availability/periods';
+import type { DateRange } from '@/domain/availability/selection';
+import type { Availability } from '@/domain/schemas/request';
+import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/tokens';
+
+import { useDescribeAvailability } from '../hooks/useDescribeAvailability';
+import { KIND_APPEARANCES } from '../kindAppearances';
+import { DecisionSummary } from './DecisionSummary';
+
+interface MonthRequestsProps {
+  days: readonly Availability[];
+  today: string;
+  onSelect: (range: DateRange) => void;
+}
+
+export function MonthRequests({ days, today, onSelect }: MonthRequestsProps) {
+  const { t } = useTranslation();
+  const { formatDateRange } = useFormatters();
+  const describeAvailability = useDescribeAvailability();
+
+  return (
+    <Section title={t('availability.requests')}>
+      <RowCard>
+        {listAvailabilityPeriods(days).map(({ from, to, firstDay }) => (
+          <ListRow
+            key={from}
+            title={formatDateRange(from, to, 'short')}
+            subtitle={describeAvailability(firstDay)}
+            leading={<IconSquare {...KIND_APPEARANCES[firstDay.kind]} />}
+            onPress={
+              to < today ? undefined : () => onSelect({ from: from < today ? today : from, to })
+            }
+          >
+            <View style={styles.decision}>
+              <DecisionSummary day={firstDay} />
+            </View>
+          </ListRow>
+        ))}
+        {days.length === 0 && (
+          <ListRow
+            title={t('availability.noRequests')}
+            subtitle={t('availability.instruction')}
+            leading={<IconSquare icon={CalendarPlus} />}
+          />
+        )}
+      </RowCard>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  decision: { paddingTop: spacing.xs },
+});
