@@ -1,1 +1,29 @@
-export const warehouse = {} as const;
+export const warehouse = {
+  title: 'Warehouse',
+  search: 'Search by name or code',
+  allItems: 'All equipment',
+  results: 'Results',
+  itemCount_one: '{{total}} item',
+  itemCount_other: '{{total}} items',
+  ofTotal: 'of {{total}}',
+  ofTotalAvailable: 'of {{total}} available',
+  stockSummary: '{{available}} of {{total}} available',
+  stockLevels: { available: 'In stock', low: 'Low stock', none: 'None available' },
+  empty: { title: 'No equipment yet', message: 'Equipment shows here once your company adds it.' },
+  item: {
+    title: 'Item',
+    stock: 'Stock',
+    location: 'Location',
+    noLocation: 'No location set',
+    openDamage: 'Open damage reports',
+    noDamage: 'No open damage reports',
+  },
+  scanner: {
+    title: 'Scan barcode',
+    hint: 'Point the camera at the barcode or QR code.',
+    denied: 'Showday needs the camera to read barcodes. Allow it in your phone’s settings.',
+    unknownCode: 'No item has the code {{code}}.',
+    ambiguousCode: 'Several items have the code {{code}}. Search to pick the right one.',
+    searchInstead: 'Search instead',
+  },
+} as const;

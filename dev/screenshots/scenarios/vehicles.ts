@@ -1,0 +1,40 @@
+import type { Scenario, ScenarioContext } from '../scenario';
+
+const link = 'showday://vehicles/box-truck';
+
+async function submitReading({ tap, fill, t }: ScenarioContext, km: string): Promise<void> {
+  await tap(t('vehicles.reading.title'));
+  await fill(t('vehicles.reading.km'), km);
+  await tap(t('vehicles.reading.save'));
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'list', link: 'showday://vehicles' },
+  { name: 'detail', link },
+  { name: 'detail-empty', user: 'noor', link: 'showday://vehicles/crew-bus' },
+  { name: 'reading', link, steps: ({ tap, t }) => tap(t('vehicles.reading.title')) },
+  {
+    name: 'reading-lower',
+    link,
+    isOffline: true,
+    steps: (context) => submitReading(context, '199 104'),
+  },
+  {
+    name: 'reading-confirmation',
+    link,
+    isOffline: true,
+    steps: (context) => submitReading(context, '1991050'),
+  },
+  {
+    name: 'reading-pending',
+    link,
+    isOffline: true,
+    steps: (context) => submitReading(context, '199.300'),
+  },
+  {
+    name: 'correction',
+    user: 'noor',
+    link,
+    steps: ({ tap, t }) => tap(t('vehicles.correction.title')),
+  },
+];
