@@ -38,7 +38,7 @@ export const PEOPLE = {
 
 export type DemoUserId = keyof typeof PEOPLE;
 
-export const DEMO_USER_IDS = Object.keys(PEOPLE) as DemoUserId[];
+const DEMO_USER_IDS = Object.keys(PEOPLE) as DemoUserId[];
 
 /** The accounts that `npm run dev` prints, with what each one shows. */
 export const FEATURED_LOGINS: [DemoUserId, string][] = [

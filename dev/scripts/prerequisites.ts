@@ -15,8 +15,9 @@ export function assertEmulatorPrerequisites(): void {
       'The Firebase CLI is not on PATH. Install it with `npm install --global firebase-tools@14`.',
     );
   }
+  const javaPath = findExecutable('java');
   // macOS has a `java` command even when no Java runtime is installed.
-  if (spawnSync('java', ['-version']).status !== 0) {
+  if (javaPath === undefined || spawnSync(javaPath, ['-version']).status !== 0) {
     throw new Error('Java is not on PATH. The Firestore emulator needs Java 17 or later.');
   }
 }

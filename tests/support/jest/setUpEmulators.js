@@ -1,5 +1,6 @@
 const { getEmulatorEnvironment, TEST_EMULATORS } = require('../../../dev/emulators/emulatorSets');
 const { countCleanups, runCleanups } = require('../cleanup');
+const { clearTimers } = require('./clearTimers');
 
 Object.assign(process.env, getEmulatorEnvironment(TEST_EMULATORS));
 
@@ -23,4 +24,7 @@ beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
 afterEach(() => runCleanups(fileCleanupCount));
-afterAll(() => runCleanups());
+afterAll(async () => {
+  await runCleanups();
+  clearTimers();
+});

@@ -1,0 +1,130 @@
+import { DAY_MS, toDatetime, toLocalDate } from '@/domain/dates';
+
+import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
+import {
+  createPhonePage,
+  launchChromium,
+  openLinkOnPage,
+  PREVIEW_URL,
+  signInOnPage,
+} from '../../dev/screenshots/previewPage';
+import { readDocument, seedDocument, seedUser, TEST_PASSWORD } from '../support/admin';
+import {
+  createProject,
+  createShift,
+  createTask,
+  createTimeEntry,
+  createUniqueId,
+} from '../support/builders';
+import { registerCleanup } from '../support/cleanup';
+import { waitUntil } from '../support/waitUntil';
+
+// These tests cover what the acceptance tests replace: Firestore's HTTP transport, which the phones
+// also use, and the real lists, sheets, swipe gestures and toasts.
+
+jest.setTimeout(120_000);
+
+let browser;
+
+beforeAll(async () => {
+  browser = await launchChromium();
+  registerCleanup(() => browser.close());
+});
+
+async function openSignedInApp() {
+  const user = await seedUser();
+  const project = await seedDocument('projects', createProject({ name: createUniqueId('Gala') }));
+  const page = await createPhonePage(browser);
+  const pageErrors = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+  registerCleanup(async () => {
+    await page.close();
+    expect(pageErrors).toEqual([]);
+  });
+  await page.goto(`${PREVIEW_URL}/?emulators=test`);
+  await signInOnPage(page, user.email, TEST_PASSWORD);
+  return { page, user, project };
+}
+
+function seedShift(user, project) {
+  const start = Date.now() + DAY_MS;
+  return seedDocument('shifts', createShift({ userId: user.id, projectId: project.id, start }));
+}
+
+function expectVisible(locator) {
+  return waitUntil(async () => expect(await locator.first().isVisible()).toBe(true));
+}
+
+async function swipeLeft(page, locator) {
+  const { y, height } = await locator.boundingBox();
+  await page.mouse.move(300, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(120, y + height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+it('shows a new shift without a refresh', async () => {
+  const { page, user, project } = await openSignedInApp();
+  await expectVisible(page.getByText('No upcoming shifts'));
+
+  await seedShift(user, project);
+
+  await expectVisible(page.getByText(project.name));
+});
+
+it('shows the cached shifts after a reload when the server never answers', async () => {
+  const { page, user, project } = await openSignedInApp();
+  const shift = await seedShift(user, project);
+  await page.waitForFunction(
+    (ids) => ids.every((id) => JSON.stringify(localStorage).includes(id)),
+    [`\\"id\\":\\"${shift.id}`, project.name],
+  );
+
+  const emulatorPorts = Object.values(TEST_EMULATORS.ports);
+  await page.route(
+    (url) => emulatorPorts.includes(Number(url.port)),
+    () => undefined,
+  );
+  await page.reload();
+
+  await expectVisible(page.getByText(project.name));
+});
+
+it('sends a task that was ticked offline when the connection returns', async () => {
+  const { page, user, project } = await openSignedInApp();
+  const task = await seedDocument(
+    'tasks',
+    createTask({ projectId: project.id, assigneeId: user.id }),
+  );
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  const checkbox = page.getByRole('checkbox', { name: task.title });
+  await expectVisible(checkbox);
+
+  await page.context().setOffline(true);
+  await checkbox.click();
+  await expectVisible(page.getByText('Pending'));
+  await page.context().setOffline(false);
+
+  await waitUntil(async () => expect((await readDocument('tasks', task.id)).done).toBe(true));
+});
+
+it('deletes a time entry after a swipe and a confirmation', async () => {
+  const { page, user, project } = await openSignedInApp();
+  const start = toDatetime(toLocalDate(Date.now()));
+  const entry = await seedDocument(
+    'timeEntries',
+    createTimeEntry({ userId: user.id, projectId: project.id, start }),
+  );
+  await openLinkOnPage(page, 'showday://hours');
+  const row = page.getByRole('button', { name: project.name });
+  await row.scrollIntoViewIfNeeded();
+
+  await swipeLeft(page, row);
+  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await page.getByRole('button', { name: 'Delete entry' }).click();
+
+  await expectVisible(page.getByRole('button', { name: 'Undo' }));
+  await waitUntil(async () =>
+    expect((await readDocument('timeEntries', entry.id)).deleted).toBe(true),
+  );
+});
