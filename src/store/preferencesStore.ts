@@ -27,7 +27,9 @@ export interface PreferencesStore extends StoreApi<Preferences> {
   update(changes: Partial<Preferences>): Promise<void>;
 }
 
-export function createPreferencesStore(services: AppServices): PreferencesStore {
+export function createPreferencesStore(
+  services: Pick<AppServices, 'storage' | 'reportError'>,
+): PreferencesStore {
   const store = createStore<Preferences>(() => preferencesSchema.parse({}));
   let previousUpdate: Promise<unknown> = Promise.resolve();
 

@@ -9,7 +9,7 @@ export const settings = {
     noContract: 'No contract hours',
   },
   notifications: {
-    pushDescription: 'Shift changes and answers to requests',
+    pushDescription: 'Your shifts and requests',
     shiftReminder: 'Shift reminder',
     off: 'Off',
     before: '{{duration}} before the start',

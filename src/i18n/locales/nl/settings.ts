@@ -12,7 +12,7 @@ export const settings: Translation<typeof english> = {
     noContract: 'Geen contracturen',
   },
   notifications: {
-    pushDescription: 'Gewijzigde diensten en antwoord op aanvragen',
+    pushDescription: 'Je diensten en aanvragen',
     shiftReminder: 'Herinnering voor dienst',
     off: 'Uit',
     before: '{{duration}} van tevoren',
