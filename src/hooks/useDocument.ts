@@ -18,7 +18,7 @@ export function useDocument<Name extends CollectionName>(
   collection: Name,
   id: string | null,
 ): DocumentData<Name> {
-  const { cacheStore, queue } = useSession();
+  const { cacheStore, queue, queries } = useSession();
   const ownQuery = id === null ? null : createDocumentQuery(collection, id);
 
   const edited = useStore(queue.store, ({ mutations }) =>
@@ -29,13 +29,14 @@ export function useDocument<Name extends CollectionName>(
   );
   const found = edited === undefined ? cached : edited;
 
+  // Just after launch, the session's cached result may still have the document.
   const isReadingDisk = useStore(
     cacheStore,
     ({ watchedQueries }) =>
       found === undefined &&
-      Object.values(watchedQueries).some(
-        ({ query, status }) =>
-          query.collection === collection && query.key !== ownQuery?.key && status === 'reading',
+      Object.values(queries).some(
+        (query) =>
+          query.collection === collection && watchedQueries[query.key]?.status === 'reading',
       ),
   );
   const isDenied = useStore(
