@@ -12,6 +12,7 @@ interface SharedProps<Id extends string | null> {
   isOpen: boolean;
   onClose: () => void;
   title: string;
+  subtitle?: string;
   options: readonly PickerOption<Id>[];
 }
 

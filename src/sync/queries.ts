@@ -132,6 +132,17 @@ export const plannerQueries = {
       ['userId', '==', userId],
       ...startsInDates(fromDate, toDate),
     ]),
+  shiftsOfProjectSince: (projectId: string, date: string): Query<'shifts'> =>
+    defineQuery(`projectShifts:${projectId}:${date}`, 'shifts', [
+      ['projectId', '==', projectId],
+      ['start', '>=', toDatetime(date)],
+    ]),
+  shiftsById: (...ids: string[]): Query<'shifts'> =>
+    defineQuery(
+      `shiftsById:${ids.join()}`,
+      'shifts',
+      ...ids.map((id) => [['id', '==', id] as const]),
+    ),
   /** Includes the next Monday, into which a shift can run. */
   availabilityInWeek: (weekStartDate: string): Query<'availability'> =>
     defineQuery(`companyAvailability:${weekStartDate}`, 'availability', [
