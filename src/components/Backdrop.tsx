@@ -34,7 +34,7 @@ export const Backdrop = memo(function Backdrop({ hasBeams = true }: { hasBeams?:
               {BEAMS.map(({ color, x }) => (
                 <RadialGradient key={x} id={`${idPrefix}${x}`}>
                   <Stop offset={0} stopColor={color} stopOpacity={beamOpacity} />
-                  <Stop offset={0.5} stopColor={color} stopOpacity={beamOpacity * 0.55} />
+                  <Stop offset={0.5} stopColor={color} stopOpacity={beamOpacity * 0.45} />
                   <Stop offset={1} stopColor={color} stopOpacity={0} />
                 </RadialGradient>
               ))}
@@ -44,7 +44,7 @@ export const Backdrop = memo(function Backdrop({ hasBeams = true }: { hasBeams?:
                 key={x}
                 cx={x}
                 cy={10}
-                rx={38}
+                rx={42}
                 ry={260}
                 fill={`url(#${idPrefix}${x})`}
                 transform={`rotate(${angle} ${x} 0)`}

@@ -20,6 +20,8 @@ export interface FieldProps {
 
 interface FieldFrameProps extends FieldProps {
   isFocused?: boolean;
+  /** Shows the label in the place of the empty value. */
+  isLabelLowered?: boolean;
   trailing?: ReactNode;
   touchableProps: TouchableProps;
   children: ReactNode;
@@ -33,6 +35,7 @@ export function FieldFrame({
   icon: Icon,
   style,
   isFocused,
+  isLabelLowered,
   trailing,
   touchableProps,
   children,
@@ -52,7 +55,8 @@ export function FieldFrame({
             variant="caption"
             color="secondary"
             importantForAccessibility="no"
-            style={styles.label}
+            numberOfLines={isLabelLowered ? 1 : undefined}
+            style={[styles.label, isLabelLowered && styles.loweredLabel]}
           >
             {label}
           </Text>
@@ -88,6 +92,7 @@ const useStyles = createStyleHook(({ colors, tones }) =>
     invalid: { borderColor: tones.danger.color },
     content: { flex: 1, paddingVertical: 7 },
     label: { fontSize: 12, lineHeight: 16 },
+    loweredLabel: { top: 11, marginVertical: -2, fontSize: 16, lineHeight: 20, fontWeight: '400' },
     hint: { paddingHorizontal: spacing.xs },
   }),
 );

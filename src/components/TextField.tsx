@@ -34,6 +34,7 @@ export function TextField({
   const { t } = useTranslation();
   const inputRef = useRef<NativeTextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
+  const isBlank = inputProps.value === '' && !inputProps.placeholder && !prefix;
 
   function focusInput(): void {
     inputRef.current?.focus();
@@ -61,6 +62,7 @@ export function TextField({
       style={style}
       trailing={trailing}
       isFocused={isFocused}
+      isLabelLowered={isBlank && !isFocused && (variant === 'text' || variant === 'multiline')}
       touchableProps={{ role: 'none', accessible: false, tabIndex: -1, onPress: focusInput }}
     >
       <View style={styles.line}>

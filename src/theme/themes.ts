@@ -54,7 +54,7 @@ export const themes: Record<Theme['colorScheme'], Theme> = {
     // The negative spread keeps the shadow below its view, so a card of separate rows has no seams.
     cardShadow: '0 10px 16px -8px rgba(30, 41, 82, 0.14)',
     overlayShadow: '0 2px 24px rgba(30, 41, 82, 0.2)',
-    beamOpacity: 0.5,
+    beamOpacity: 0.3,
   },
   dark: {
     colorScheme: 'dark',
@@ -81,6 +81,6 @@ export const themes: Record<Theme['colorScheme'], Theme> = {
     },
     cardShadow: '0 10px 16px -8px rgba(0, 0, 0, 0.4)',
     overlayShadow: '0 2px 24px rgba(0, 0, 0, 0.6)',
-    beamOpacity: 0.32,
+    beamOpacity: 0.28,
   },
 };

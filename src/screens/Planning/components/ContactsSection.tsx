@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { RowCard } from '@/components/RowCard';
@@ -13,6 +13,8 @@ import { useLinkActions } from '@/components/useLinkActions';
 import { createEmailUrl, createPhoneUrl } from '@/domain/contacts/contactUrls';
 import type { Callsheet } from '@/domain/schemas/callsheet';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
+
+const MIN_TEXT_WIDTH = 130;
 
 type Contact = Callsheet['contacts'][number];
 
@@ -34,6 +36,8 @@ export function ContactsSection({ contacts }: { contacts: readonly Contact[] }) 
 function ContactRow({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const { openUrl } = useLinkActions();
+  const { fontScale } = useWindowDimensions();
+  const textsStyle = [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
   const name = contact.label;
   const actions = [
     {
@@ -60,7 +64,13 @@ function ContactRow({ contact }: { contact: Contact }) {
     <>
       <Text variant="rowTitle">{name}</Text>
       {[contact.phone, contact.email].filter(Boolean).map((text) => (
-        <Text key={text} variant="caption" color="secondary">
+        <Text
+          key={text}
+          variant="caption"
+          color="secondary"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+        >
           {text}
         </Text>
       ))}
@@ -73,12 +83,12 @@ function ContactRow({ contact }: { contact: Contact }) {
         <Touchable
           accessibilityHint={mainAction.label}
           onPress={mainAction.onPress}
-          style={styles.texts}
+          style={textsStyle}
         >
           {texts}
         </Touchable>
       ) : (
-        <View style={styles.texts}>{texts}</View>
+        <View style={textsStyle}>{texts}</View>
       )}
       <View style={styles.actions}>
         {actions.map((action) => (
@@ -90,7 +100,7 @@ function ContactRow({ contact }: { contact: Contact }) {
 }
 
 const styles = StyleSheet.create({
-  // The buttons wrap below the texts when both do not fit on one line.
+  // The buttons wrap below the texts on a narrow screen or with large text.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -20,8 +20,9 @@ interface ShiftSummaryProps {
 
 export function ShiftSummary({ shift, now, caption, children }: ShiftSummaryProps) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useFormatters();
+  const { formatTime, formatDayOffset } = useFormatters();
   const project = useDocument('projects', shift.projectId).document;
+  const dayOffset = formatDayOffset(shift.start, shift.end);
 
   return (
     <View>
@@ -31,7 +32,12 @@ export function ShiftSummary({ shift, now, caption, children }: ShiftSummaryProp
         </Text>
         <CountdownBadge shift={shift} now={now} />
       </View>
-      <Text variant="figure">{formatTimeRange(shift.start, shift.end)}</Text>
+      <Text variant="figure">
+        {formatTime(shift.start)} – {formatTime(shift.end)}
+        {dayOffset !== '' && (
+          <Text variant="figure" color="secondary" style={styles.dayOffset}>{` ${dayOffset}`}</Text>
+        )}
+      </Text>
       <Text variant="rowTitle" style={styles.projectName}>
         {project?.name ?? t('common.unknownProject')}
       </Text>
@@ -49,6 +55,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     marginBottom: spacing.xs,
   },
+  dayOffset: { fontSize: 16, fontWeight: '600' },
   projectName: { fontSize: 17, lineHeight: 23 },
   lines: { gap: spacing.xs, marginTop: spacing.sm },
 });

@@ -3,12 +3,17 @@ import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
 
 export function TextSection({ title, text }: { title: string; text: string }) {
-  if (text.trim() === '') return null;
+  const paragraphs = text.split('\n').filter((line) => line.trim() !== '');
+  if (paragraphs.length === 0) return null;
 
   return (
     <Section title={title}>
       <Card>
-        <Text selectable>{text.trim()}</Text>
+        {paragraphs.map((paragraph, index) => (
+          <Text key={index} selectable>
+            {paragraph}
+          </Text>
+        ))}
       </Card>
     </Section>
   );

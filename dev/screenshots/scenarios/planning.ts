@@ -1,0 +1,35 @@
+import { getShiftLink } from '@/domain/links';
+
+import type { Scenario } from '../scenario';
+
+const TODAY_SHIFT_LINK = getShiftLink('gala-sam-today');
+
+export const scenarios: Scenario[] = [
+  { name: 'shifts' },
+  { name: 'shifts-end', steps: ({ scrollToEnd }) => scrollToEnd() },
+  { name: 'offline', isOffline: true },
+  { name: 'empty', user: 'yara' },
+  { name: 'shift', link: TODAY_SHIFT_LINK },
+  { name: 'shift-past', link: getShiftLink('gala-sam-ago2') },
+  { name: 'shift-of-colleague', user: 'noor', link: TODAY_SHIFT_LINK },
+  { name: 'shift-not-found', link: getShiftLink('cancelled') },
+  {
+    name: 'shift-not-cached',
+    isOffline: true,
+    steps: ({ page }) =>
+      page.evaluate((url) => void window.showday.links.emitUrl(url), getShiftLink('uncached')),
+  },
+  {
+    name: 'callsheet',
+    link: TODAY_SHIFT_LINK,
+    steps: ({ tap, t }) => tap(t('planning.callsheet.title')),
+  },
+  {
+    name: 'callsheet-contacts',
+    link: TODAY_SHIFT_LINK,
+    async steps({ tap, scrollToEnd, t }) {
+      await tap(t('planning.callsheet.title'));
+      await scrollToEnd();
+    },
+  },
+];
