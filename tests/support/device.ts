@@ -71,8 +71,7 @@ export async function createDevice(): Promise<Device> {
   let appProcess: AppProcess | null = null;
   const getProcess = (): AppProcess => (appProcess ??= startProcess(fakes, network, appName));
 
-  const device: Device = {
-    ...fakes,
+  const controls: Omit<Device, keyof FakeServices> = {
     network,
     get services() {
       return getProcess().services;
@@ -97,6 +96,8 @@ export async function createDevice(): Promise<Device> {
       network.resetConnections();
     },
   };
+  // Babel compiles an object spread to Object.assign, which would read the `services` getter once.
+  const device = Object.assign(controls, fakes);
 
   registerCleanup(async () => {
     await device.quit();
