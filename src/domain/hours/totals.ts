@@ -1,12 +1,19 @@
 import { groupBy, sortBy } from 'es-toolkit/array';
 import { sumBy } from 'es-toolkit/math';
 
-import { getWeekEndDate, getWeekStartDate, MINUTE_MS } from '../dates';
+import {
+  addDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekEndDate,
+  getWeekStartDate,
+  MINUTE_MS,
+} from '../dates';
 import type { TimeEntry } from '../schemas/timeEntry';
 import type { Contract, User } from '../schemas/user';
 
 export const MINUTES_PER_HOUR = 60;
-const EARLIEST_CONTRACT_DATE = '1970-01-01';
+const EPOCH_MONDAY = '1970-01-05';
 
 type ContractFields = Pick<User, 'contracts' | 'contractHoursPerWeek'>;
 
@@ -52,7 +59,7 @@ export function calculateWeekTotalMinutes(
 /** While `contracts` is empty, `contractHoursPerWeek` applies to every date. */
 export function listContracts({ contracts, contractHoursPerWeek }: ContractFields): Contract[] {
   if (contracts.length > 0) return contracts;
-  return [{ startDate: EARLIEST_CONTRACT_DATE, hoursPerWeek: contractHoursPerWeek }];
+  return [{ startDate: EPOCH_MONDAY, hoursPerWeek: contractHoursPerWeek }];
 }
 
 function findHoursPerWeek(sortedContracts: readonly Contract[], date: string): number {
@@ -74,8 +81,12 @@ export function listOvertimeWeeks(
   contracts: readonly Contract[],
 ): OvertimeWeek[] {
   const sortedContracts = sortBy(contracts, ['startDate']);
-  const entriesByWeek = groupBy(entries, ({ date }) => getWeekStartDate(date));
-  const weeks = Object.entries(entriesByWeek).map(([weekStartDate, weekEntries]) => {
+  // A week index is several times cheaper to calculate for each entry than a formatted date.
+  const entriesByWeekIndex = groupBy(entries, ({ date }) =>
+    Math.floor(countDaysBetween(EPOCH_MONDAY, date) / DAYS_PER_WEEK),
+  );
+  const weeks = Object.entries(entriesByWeekIndex).map(([weekIndex, weekEntries]) => {
+    const weekStartDate = addDays(EPOCH_MONDAY, Number(weekIndex) * DAYS_PER_WEEK);
     const totalMinutes = calculateTotalMinutes(weekEntries);
     const hoursPerWeek = findHoursPerWeek(sortedContracts, weekStartDate);
     const contractMinutes = Math.round(hoursPerWeek * MINUTES_PER_HOUR);

@@ -78,7 +78,6 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
         onRefresh={refresh}
         header={
           <>
-            <PendingChangesBanner />
             <LongTimerBanner now={now} />
             <BalanceCard />
             {status === 'ready' && (
@@ -92,6 +91,8 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
               />
             )}
             <TimerCard now={now} />
+            {/* Above the timer, this would move Clock out under a finger that pressed Start break. */}
+            <PendingChangesBanner />
           </>
         }
         empty={
