@@ -1,10 +1,14 @@
 import { useBottomSheetScrollableCreator } from '@gorhom/bottom-sheet';
 import { FlashList } from '@shopify/flash-list';
-import { deburr } from 'es-toolkit/string';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import {
+  containsSearchWords,
+  normalizeSearchText,
+  parseSearchWords,
+} from '@/domain/search/searchText';
 import { spacing } from '@/theme/tokens';
 
 import { CheckMark } from './CheckMark';
@@ -82,11 +86,10 @@ function SearchableOptions<Id extends string | null>({
   const { t } = useTranslation();
   const renderScrollComponent = useBottomSheetScrollableCreator();
   const [query, setQuery] = useState('');
-  const queryWords = deburr(query).toLowerCase().split(/\s+/);
-  const matchingOptions = options.filter(({ label, description = '' }) => {
-    const text = deburr(`${label} ${description}`).toLowerCase();
-    return queryWords.every((word) => text.includes(word));
-  });
+  const queryWords = parseSearchWords(query);
+  const matchingOptions = options.filter(({ label, description = '' }) =>
+    containsSearchWords(normalizeSearchText(`${label} ${description}`), queryWords),
+  );
 
   return (
     <>
