@@ -6,7 +6,6 @@ import { hasSameDetails } from './availabilityForm';
 import type { DateRange } from './selection';
 
 export interface AvailabilityPeriod extends DateRange {
-  firstDay: Availability;
   days: [Availability, ...Availability[]];
 }
 
@@ -19,13 +18,16 @@ export function listAvailabilityPeriods(days: readonly Availability[]): Availabi
       period.to = day.date;
       period.days.push(day);
     } else {
-      periods.push({ from: day.date, to: day.date, firstDay: day, days: [day] });
+      periods.push({ from: day.date, to: day.date, days: [day] });
     }
   }
   return periods;
 }
 
-function isNextDayOfPeriod(day: Availability, { to, firstDay }: AvailabilityPeriod): boolean {
+function isNextDayOfPeriod(
+  day: Availability,
+  { to, days: [firstDay] }: AvailabilityPeriod,
+): boolean {
   return (
     day.date === addDays(to, 1) &&
     hasSameDetails(day, firstDay) &&

@@ -7,7 +7,7 @@ describe('listAvailabilityPeriods', () => {
   it('joins consecutive equal days in any input order', () => {
     const tuesday = createAvailability({ date: '2027-01-26' });
     expect(listAvailabilityPeriods([tuesday, monday])).toEqual([
-      { from: '2027-01-25', to: '2027-01-26', firstDay: monday, days: [monday, tuesday] },
+      { from: '2027-01-25', to: '2027-01-26', days: [monday, tuesday] },
     ]);
   });
 

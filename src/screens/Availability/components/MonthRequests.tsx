@@ -30,7 +30,7 @@ export function MonthRequests({ days, today, onSelect }: MonthRequestsProps) {
   return (
     <Section title={t('availability.requests')}>
       <RowCard>
-        {listAvailabilityPeriods(days).map(({ from, to, firstDay }) => (
+        {listAvailabilityPeriods(days).map(({ from, to, days: [firstDay] }) => (
           <ListRow
             key={from}
             title={formatDateRange(from, to, 'short')}

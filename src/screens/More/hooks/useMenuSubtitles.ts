@@ -14,7 +14,7 @@ export function useMenuSubtitles(): Record<MenuScreen, string> {
   const shiftCount = useMonthShifts(getMonth(useToday())).documents.length;
   const availabilityPeriods = listAvailabilityPeriods(useSessionQuery('availability').documents);
   const requests = [
-    ...availabilityPeriods.map(({ firstDay }) => firstDay),
+    ...availabilityPeriods.map(({ days }) => days[0]),
     ...useSessionQuery('leaveRequests').documents,
   ];
   const pendingCount = requests.filter(({ status }) => status === 'pending').length;
