@@ -71,15 +71,14 @@ export function NotificationRow({ notification }: { notification: UserNotificati
           />
         </View>
       }
-      trailing={
-        <View style={styles.status}>
-          <Text variant="caption" color={isNew ? 'primary' : 'secondary'} isTabular>
-            {formatTime(notification.createdAt)}
-          </Text>
-          {isNew && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
-        </View>
-      }
-    />
+    >
+      <View style={styles.status}>
+        {isNew && <View role="img" aria-label={t('notifications.unread')} style={styles.dot} />}
+        <Text variant="small" color={isNew ? 'primary' : 'secondary'} isTabular>
+          {formatTime(notification.createdAt)}
+        </Text>
+      </View>
+    </ListRow>
   );
 }
 
@@ -87,7 +86,7 @@ const useStyles = createStyleHook(({ tones }) =>
   StyleSheet.create({
     top: { alignSelf: 'flex-start' },
     readTitle: { fontWeight: '400' },
-    status: { alignItems: 'flex-end', gap: spacing.xs },
-    dot: { width: 10, height: 10, borderRadius: radius.pill, backgroundColor: tones.primary.color },
+    status: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: spacing.xs },
+    dot: { width: 8, height: 8, borderRadius: radius.pill, backgroundColor: tones.primary.color },
   }),
 );
