@@ -30,7 +30,7 @@ export function AmountFields({ control }: { control: ReceiptControl }) {
   const { languageTag } = useFormatters();
   // The amounts are one form value, because an edit of one changes and validates the others.
   const { field, formState } = useController({ control, name: 'amounts' });
-  const { value: texts, onChange, ref: totalRef } = field;
+  const { value: texts, onChange } = field;
   const [isNonVatOpen, setIsNonVatOpen] = useState(false);
   if (!isNonVatOpen && texts.nonVatAmount !== '') setIsNonVatOpen(true);
 
@@ -60,7 +60,6 @@ export function AmountFields({ control }: { control: ReceiptControl }) {
     <>
       <TextField
         {...getFieldProps('total')}
-        ref={totalRef}
         label={t('receipts.fields.total')}
         size="large"
         prefix="€"

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
@@ -64,7 +64,12 @@ export function ReceiptForm({
     [subscribe, onChange],
   );
 
-  const submitForm = handleSubmit((fields) => onSubmit({ ...fields, projectId }));
+  function submitForm(): void {
+    // The keyboard would cover the mismatch message and its correction.
+    Keyboard.dismiss();
+    void handleSubmit((fields) => onSubmit({ ...fields, projectId }))();
+  }
+
   const hasErrors = Object.keys(errors).length > 0;
   const inputProblem = errors.amounts?.message ?? t('receipts.form.checkFields');
   const notice = hasErrors ? inputProblem : problem;
@@ -72,13 +77,18 @@ export function ReceiptForm({
   return (
     <FormScreen
       {...screenProps}
-      onSubmit={() => void submitForm()}
+      onSubmit={submitForm}
       isSubmitting={isSubmitting}
       isDirty={isDirty && !isInputStored}
-      notice={notice ? <Banner tone="danger" message={notice} /> : null}
+      notice={
+        notice ? (
+          <Banner tone="danger" message={notice} />
+        ) : (
+          <DuplicateWarning control={control} receiptId={receiptId} />
+        )
+      }
     >
       {pdfCard}
-      <DuplicateWarning control={control} receiptId={receiptId} />
       <Card style={styles.amounts}>
         <SupplierDateFields control={control} today={today} />
         <AmountFields control={control} />
