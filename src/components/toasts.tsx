@@ -8,8 +8,8 @@ const ERROR_TOASTER_ID = 'errors';
 const SUCCESS_DURATION_MS = 2500;
 const ERROR_DURATION_MS = 6000;
 const UNDO_DURATION_MS = 5000;
-/** Clears the tab bar and a pinned footer. */
-const BOTTOM_OFFSET = 80;
+/** Clears the tab bar with a pinned footer above it. */
+const BOTTOM_OFFSET = 136;
 
 export function showSuccessToast(message: string): void {
   toast.custom(<Toast message={message} tone="success" />, { duration: SUCCESS_DURATION_MS });

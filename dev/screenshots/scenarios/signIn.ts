@@ -38,10 +38,14 @@ export const scenarios: Scenario[] = [
   {
     name: 'session-ended',
     // Drops Auth's own session and keeps the app's, as a revoked token does.
-    configure() {
-      Object.keys(localStorage)
-        .filter((key) => key.startsWith('firebase:'))
-        .forEach((key) => localStorage.removeItem(key));
+    async steps({ page, t }) {
+      await page.evaluate(() => {
+        Object.keys(localStorage)
+          .filter((key) => key.startsWith('firebase:'))
+          .forEach((key) => localStorage.removeItem(key));
+      });
+      await page.reload();
+      await page.getByText(t('signIn.notice.sessionEnded.title')).waitFor();
     },
   },
   { name: 'password-reset', user: null, steps: openPasswordReset },
