@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import type { LucideIcon } from 'lucide-react-native';
 import Camera from 'lucide-react-native/icons/camera';
 import Wrench from 'lucide-react-native/icons/wrench';
-import type { LucideIcon } from 'lucide-react-native';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { DamageReport } from '@/domain/schemas/equipment';

@@ -43,6 +43,7 @@ export async function buildItemIndex(
     const [left = [], right = []] = sortedRuns.splice(0, 2);
     sortedRuns.push(mergeRuns(left, right));
   }
+  if (reusedEntries.length > INDEX_BATCH_SIZE) await yieldToEventLoop();
   return mergeRuns(reusedEntries, sortedRuns[0] ?? []);
 }
 

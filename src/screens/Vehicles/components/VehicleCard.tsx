@@ -1,3 +1,4 @@
+import Pencil from 'lucide-react-native/icons/pencil';
 import Truck from 'lucide-react-native/icons/truck';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,6 +43,7 @@ export function VehicleCard({ vehicle, lastReadingKm, onCorrect }: VehicleCardPr
           <Button
             label={t('vehicles.correction.action')}
             accessibilityLabel={t('vehicles.correction.title')}
+            icon={Pencil}
             variant="tinted"
             size="small"
             onPress={onCorrect}
