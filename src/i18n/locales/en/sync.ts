@@ -14,7 +14,7 @@ export const sync = {
   rejectedSection: 'Not saved',
   pendingSection: 'Waiting to sync',
   rejectedToast: 'One of your changes was not saved. See Sync status in Settings.',
-  serverVersion: 'Saved now',
+  serverVersion: 'Current version',
   applyAgain: 'Apply again',
   discard: {
     action: 'Discard',

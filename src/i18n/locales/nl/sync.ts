@@ -19,7 +19,7 @@ export const sync: Translation<typeof english> = {
   pendingSection: 'Wacht op verzending',
   rejectedToast:
     'Een van je wijzigingen is niet opgeslagen. Kijk bij Synchronisatie in Instellingen.',
-  serverVersion: 'Nu opgeslagen',
+  serverVersion: 'Huidige versie',
   applyAgain: 'Opnieuw toepassen',
   discard: {
     action: 'Weggooien',
