@@ -50,3 +50,8 @@ export function useServerAction<Name extends CallableName>(name: Name): ServerAc
 
   return { isRunning, run: runAction };
 }
+
+/** Tells whether the call failed because its document changed or was removed, so a retry cannot help. */
+export function isDocumentOutdated(failure: ServerActionFailure): boolean {
+  return failure === 'conflict' || failure === 'notFound';
+}

@@ -1,4 +1,30 @@
 import type { Translation } from '../../translation';
 import type { review as english } from '../en/review';
 
-export const review: Translation<typeof english> = {};
+export const review: Translation<typeof english> = {
+  title: 'Urencontrole',
+  person: 'Persoon',
+  everyone: 'Iedereen',
+  worked: 'Gewerkt',
+  planned: 'Gepland',
+  contract: 'Contract',
+  plannedDuration: '{{duration}} gepland',
+  contractDuration: '{{duration}} contract',
+  toReview: '{{count}} te controleren',
+  flaggedCount: '{{count}} gemarkeerd',
+  shiftsWithoutHours_one: '{{count}} dienst zonder uren',
+  shiftsWithoutHours_other: '{{count}} diensten zonder uren',
+  reviewed: 'Gecontroleerd',
+  flagged: 'Gemarkeerd',
+  running: 'Ingeklokt',
+  runningHint: 'Lopende uren kun je controleren na het uitklokken.',
+  markWeek_one: '{{count}} registratie aftekenen',
+  markWeek_other: '{{count}} registraties aftekenen',
+  comment: 'Opmerking',
+  commentHint: 'Nodig om te markeren. De uren tellen hoe dan ook mee.',
+  commentRequired: 'Schrijf op wat er niet klopt.',
+  actions: { reviewed: 'Aftekenen', flagged: 'Markeren', none: 'Controle ongedaan maken' },
+  done: { reviewed: 'Afgetekend', flagged: 'Uren gemarkeerd', none: 'Controle ongedaan gemaakt' },
+  empty: { title: 'Geen uren deze week', message: 'Kies een andere week of persoon.' },
+  noEntries: 'Voor deze week is niets ingevuld.',
+};

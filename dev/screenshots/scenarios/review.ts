@@ -1,0 +1,29 @@
+import type { Scenario, ScenarioContext } from '../scenario';
+
+const HOURS_REVIEW = { user: 'noor', link: 'showday://planner/hours' } as const;
+
+async function openPersonWeek({ tap }: ScenarioContext): Promise<void> {
+  await tap(/Sam /);
+}
+
+export const scenarios: Scenario[] = [
+  { name: 'week', ...HOURS_REVIEW },
+  { name: 'person', ...HOURS_REVIEW, steps: openPersonWeek },
+  {
+    name: 'flag-without-comment',
+    ...HOURS_REVIEW,
+    async steps(context) {
+      await context.tap(context.t('common.previousWeek'));
+      await openPersonWeek(context);
+      await context.tap(/\d\d:\d\d – \d\d:\d\d/);
+      await context.fill(context.t('review.comment'), '');
+      await context.tap(context.t('review.actions.flagged'));
+    },
+  },
+  {
+    name: 'offline-uncached-week',
+    ...HOURS_REVIEW,
+    isOffline: true,
+    steps: ({ tap, t }) => tap(t('common.nextWeek')),
+  },
+];
