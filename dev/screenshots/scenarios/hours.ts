@@ -39,8 +39,11 @@ export const scenarios: Scenario[] = [
   {
     name: 'form-overlap',
     link,
-    async steps({ t, tap }) {
+    async steps({ t, tap, fill }) {
       await tap(t('hours.shiftsWithoutHours.add'));
+      await tap(t('hours.form.start'));
+      await fill('Time picker', '22:00');
+      await tap(t('common.done'));
       await tap(t('hours.form.endsNextDay'));
     },
   },

@@ -52,7 +52,7 @@ export function EntryEditor({ title, source }: { title: string; source: EntryFor
           tone="danger"
           icon={Flag}
           title={t('hours.flagged')}
-          message={[entry.reviewComment, t('hours.form.reviewHint')].filter(Boolean).join('\n')}
+          message={entry.reviewComment ?? t('hours.form.reviewHint')}
         />
       )}
       {entry?.running && <Banner icon={Timer} message={t('hours.form.runningHint')} />}
