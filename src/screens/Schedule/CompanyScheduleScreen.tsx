@@ -109,10 +109,12 @@ export function CompanyScheduleScreen({ navigation }: ScreenProps<'CompanySchedu
             {isLoaded && (warningsStatus === 'offline' || warningsStatus === 'error') && (
               <Banner tone="warning" message={t('schedule.warnings.missing')} />
             )}
-            <SectionHeader
-              title={formatDate(date, 'long')}
-              detail={dayShifts.length > 0 ? formatShiftTotals(dayShifts) : undefined}
-            />
+            {isLoaded && (
+              <SectionHeader
+                title={formatDate(date, 'long')}
+                detail={dayShifts.length > 0 ? formatShiftTotals(dayShifts) : undefined}
+              />
+            )}
           </>
         }
         empty={

@@ -21,7 +21,7 @@ export function ShiftTimeFields({ form }: { form: ShiftForm }) {
 
   function describePeriod({ start, end }: Period): string {
     const duration = formatDuration((end - start) / MINUTE_MS);
-    if (formatDayOffset(start, end) === '') return duration;
+    if (formatDayOffset(start, end) === '') return t('schedule.editor.duration', { duration });
     return t('schedule.editor.endsNextDay', { duration, date: formatDate(toLocalDate(end)) });
   }
 
