@@ -27,11 +27,11 @@ async function renderAppWithLock(user) {
 
 /** Relaunches with the prompt open, and returns a function that answers it. */
 async function restartIntoPrompt(device) {
-  const { promise, resolve } = Promise.withResolvers();
-  device.biometrics.nextResults.push(promise);
+  let resolvePrompt;
+  device.biometrics.nextResults.push(new Promise((resolve) => (resolvePrompt = resolve)));
   await restartApp(device);
   await screen.findByText(LOCKED_TITLE);
-  return (result) => act(async () => resolve(result));
+  return (result) => act(async () => resolvePrompt(result));
 }
 
 function seedShift(user) {
