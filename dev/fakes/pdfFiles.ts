@@ -2,7 +2,7 @@ import { PageSizes, PDFDocument, StandardFonts } from '@cantoo/pdf-lib';
 
 import type { TextLine } from '@/domain/receipts/textLine';
 
-import { measureReceiptHeight, RECEIPT_LAYOUT } from './sampleReceipts';
+import { RECEIPT_LAYOUT } from './sampleReceipts';
 
 // Each function returns the PDF as base64.
 
@@ -28,7 +28,8 @@ export async function createImagePdf(jpegsBase64: string[]): Promise<string> {
 export async function createReceiptPdf(lines: TextLine[]): Promise<string> {
   const pdf = await PDFDocument.create();
   const font = await pdf.embedFont(StandardFonts.CourierBold);
-  const page = pdf.addPage([RECEIPT_LAYOUT.width, measureReceiptHeight(lines)]);
+  const { width } = RECEIPT_LAYOUT;
+  const page = pdf.addPage([width, (width * A4_HEIGHT) / A4_WIDTH]);
   for (const { text, box } of lines) {
     if (box === null) continue;
     const y = page.getHeight() - box.y - box.height;

@@ -1,5 +1,7 @@
+import { rm } from 'node:fs/promises';
+
 import { memoize } from 'es-toolkit/function';
-import type { Browser, BrowserContextOptions, Page } from 'playwright-core';
+import type { Browser, BrowserContextOptions, Frame, Page } from 'playwright-core';
 
 import type { Locale } from '@/domain/schemas/user';
 import type { ColorScheme } from '@/services/systemServices';
@@ -32,6 +34,23 @@ function printPageErrors(page: Page, scenarioName: string): void {
     const isError = message.type() === 'error' || text.startsWith('The app reported an error');
     if (isError && !text.includes('ERR_INTERNET_DISCONNECTED')) printError(text);
   });
+}
+
+async function saveScreenshot(page: Page, path: string): Promise<void> {
+  await page.screenshot({ path });
+  console.log(path);
+}
+
+/** Chromium draws a PDF some seconds after its iframe has loaded, in a frame of its own viewer. */
+async function waitForPdf(page: Page): Promise<void> {
+  if (!(await page.getByTitle('PDF', { exact: true }).isVisible())) return;
+  const isContentFrame = (frame: Frame): boolean =>
+    frame.parentFrame()?.url().startsWith('chrome-extension:') ?? false;
+  const contentFrame =
+    page.frames().find(isContentFrame) ??
+    (await page.waitForEvent('framenavigated', isContentFrame));
+  // The viewer sizes this element when it knows the document's pages.
+  await contentFrame.locator('#sizer[style*=height]').waitFor({ state: 'attached' });
 }
 
 /** Returns a function that captures a scenario in each colour scheme. It signs each user in once. */
@@ -70,13 +89,14 @@ export function createScenarioCapturer(
     await waitUntilSettled(page);
     if (scenario.isOffline) await page.context().setOffline(true);
     await scenario.steps?.(createScenarioContext(page, language));
+    await waitUntilSettled(page);
+    await waitForPdf(page);
   }
 
-  async function saveScreenshot(page: Page, name: string, variant: string): Promise<void> {
-    const suffix = `${language === 'en' ? '' : `-${language}`}${width === '390' ? '' : `-${width}`}`;
-    const path = `${OUTPUT_DIRECTORY}/${name}${suffix}-${variant}.png`;
-    await page.screenshot({ path });
-    console.log(path);
+  function getOutputPath(name: string, variant: ColorScheme | 'failed'): string {
+    const languageSuffix = language === 'en' ? '' : `-${language}`;
+    const widthSuffix = width === '390' ? '' : `-${width}`;
+    return `${OUTPUT_DIRECTORY}/${name}${languageSuffix}${widthSuffix}-${variant}.png`;
   }
 
   return async (scenario) => {
@@ -89,15 +109,16 @@ export function createScenarioCapturer(
       colorScheme: schemes[0],
     });
     printPageErrors(page, name);
+    await rm(getOutputPath(name, 'failed'), { force: true });
     try {
       await runScenario(page, scenario);
       for (const colorScheme of schemes) {
         await page.emulateMedia({ colorScheme });
         await waitUntilSettled(page);
-        await saveScreenshot(page, name, colorScheme);
+        await saveScreenshot(page, getOutputPath(name, colorScheme));
       }
     } catch (error) {
-      await saveScreenshot(page, name, 'failed');
+      await saveScreenshot(page, getOutputPath(name, 'failed'));
       throw error;
     } finally {
       await page.close();
