@@ -5,6 +5,7 @@ import { DAY_MS, toLocalDate } from '@/domain/dates';
 import { seedDocument, seedUser } from '../support/admin';
 import { renderApp, renderSignedInApp } from '../support/app';
 import { createCallsheet, createProject, createShift } from '../support/builders';
+import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/waitUntil';
 
 /** Syncs one shift and its unopened callsheet to a device, and force-quits the app. */
@@ -40,6 +41,8 @@ describe('a signed-in launch', () => {
   it('shows the cached shifts on a connection that never answers', async () => {
     const device = await createSyncedDevice();
     device.network.setMode('blackhole');
+    // Firebase's shutdown waits for Auth's unanswered request.
+    registerCleanup(async () => device.goOffline());
     await renderApp(device);
     expect(await screen.findByText('Stagehand · Gashouder')).toBeOnTheScreen();
   });

@@ -62,7 +62,7 @@ const useStyles = createStyleHook(({ colors }) =>
       flexGrow: 1,
       alignItems: 'center',
       justifyContent: 'center',
-      paddingTop: 80,
+      paddingTop: 60,
       paddingBottom: spacing.xl,
     },
     appName: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },

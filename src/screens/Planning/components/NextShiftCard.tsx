@@ -76,6 +76,6 @@ export function NextShiftCard({ shift, now }: { shift: Shift; now: number }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  mainAction: { flex: 1 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  mainAction: { flexGrow: 1 },
 });
