@@ -3,7 +3,7 @@ import Flashlight from 'lucide-react-native/icons/flashlight';
 import FlashlightOff from 'lucide-react-native/icons/flashlight-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import type { CameraPreviewProps } from '@/services/mediaServices';
@@ -53,17 +53,23 @@ export function CameraViewfinder({ deniedMessage, ...previewProps }: CameraViewf
         />
       );
     case 'denied':
-      return <CameraDeniedState isCompact message={deniedMessage} secondaryAction={retryAction} />;
+      return (
+        <ScrollView>
+          <CameraDeniedState isCompact message={deniedMessage} secondaryAction={retryAction} />
+        </ScrollView>
+      );
     case 'failed':
       return (
-        <EmptyState
-          isCompact
-          icon={CameraOff}
-          tone="danger"
-          title={t('damage.camera.failedTitle')}
-          message={t('damage.camera.failedMessage')}
-          action={{ ...retryAction, variant: 'tinted' }}
-        />
+        <ScrollView>
+          <EmptyState
+            isCompact
+            icon={CameraOff}
+            tone="danger"
+            title={t('damage.camera.failedTitle')}
+            message={t('damage.camera.failedMessage')}
+            action={{ ...retryAction, variant: 'tinted' }}
+          />
+        </ScrollView>
       );
   }
 }

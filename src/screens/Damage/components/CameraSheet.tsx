@@ -39,7 +39,13 @@ export function CameraSheet({ isOpen, onClose, isProcessing, onSelectSource }: C
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('damage.photo.add')} height="full">
+    <Sheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title={t('damage.photo.add')}
+      height="full"
+      canSwipeDown={false}
+    >
       <CameraViewfinder ref={cameraRef} deniedMessage={t('damage.photo.denied')}>
         <View style={styles.shutter}>
           <Button
