@@ -19,6 +19,15 @@ export function getCachedMediaPath(key: string): FilePath {
 }
 
 export function createMediaStore(functions: Functions, files: FileStore): MediaStore {
+  // A thumbnail and its detail screen can request the same file at once.
+  const downloadsByKey = new Map<string, Promise<FilePath>>();
+
+  async function downloadFile(key: string): Promise<FilePath> {
+    const file = await callFunction(functions, 'downloadMedia', { key }, TRANSFER_TIMEOUT_MS);
+    await files.writeBase64(getCachedMediaPath(key), file.base64);
+    return getCachedMediaPath(key);
+  }
+
   return {
     async upload(localPath, key) {
       const base64 = await files.readBase64(localPath);
@@ -29,9 +38,10 @@ export function createMediaStore(functions: Functions, files: FileStore): MediaS
       for (const path of [getPendingMediaPath(key), getCachedMediaPath(key)]) {
         if ((await files.getSize(path)) !== null) return path;
       }
-      const file = await callFunction(functions, 'downloadMedia', { key }, TRANSFER_TIMEOUT_MS);
-      await files.writeBase64(getCachedMediaPath(key), file.base64);
-      return getCachedMediaPath(key);
+      const download =
+        downloadsByKey.get(key) ?? downloadFile(key).finally(() => downloadsByKey.delete(key));
+      downloadsByKey.set(key, download);
+      return download;
     },
   };
 }
