@@ -7,6 +7,8 @@ import type { Shift } from '@/domain/schemas/shift';
 import { useDocument } from '@/hooks/useDocument';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { selectServerDocument } from '@/store/documentSelectors';
 import { plannerQueries } from '@/sync/queries';
 
 /** What another planner did to the edited shift after the editor opened. */
@@ -27,6 +29,7 @@ interface ShiftActions {
  */
 export function useShiftActions(base: Shift | null, userIds: readonly string[]): ShiftActions {
   const { system } = useServices();
+  const { cacheStore } = useSession();
   const save = usePlannerAction('saveShift');
   const cancel = usePlannerAction('cancelShift');
   const [mutationId] = useState(() => system.createId());
@@ -36,9 +39,8 @@ export function useShiftActions(base: Shift | null, userIds: readonly string[]):
   const getShiftId = (userId: string): string => base?.id ?? `${mutationId}-${userId}`;
   const isOwnVersion = (shift: Shift): boolean => shift.recentMutationIds.at(-1) === mutationId;
   const removedIds = difference(attemptedIds, userIds.map(getShiftId));
-  const { documents: removedShifts } = useQuery(
-    removedIds.length > 0 ? plannerQueries.shiftsById(...removedIds) : null,
-  );
+  // The visible week has these shifts too, unless the date changed after the attempt.
+  useQuery(removedIds.length > 0 ? plannerQueries.shiftsById(...removedIds) : null);
 
   function findConflict(): ShiftConflict | null {
     if (base === null || status !== 'ready') return null;
@@ -50,7 +52,7 @@ export function useShiftActions(base: Shift | null, userIds: readonly string[]):
   /** Cancels what an earlier attempt created for people who are no longer selected. */
   async function cancelRemovedShifts(): Promise<boolean> {
     for (const id of removedIds) {
-      const stored = removedShifts.find((shift) => shift.id === id);
+      const stored = selectServerDocument(cacheStore.getState(), 'shifts', id);
       if (stored && !isOwnVersion(stored)) continue;
       // With a null version, the call fails if the shift exists and succeeds if it does not.
       if (await cancel.run({ id, expectedUpdatedAt: stored?.updatedAt ?? null })) return false;
