@@ -105,7 +105,9 @@ describe('launch with the lock', () => {
 
     const answerPrompt = await restartIntoPrompt(device);
     await answerPrompt('cancelled');
+    await screen.findByLabelText('Password');
     device.goOnline();
+    await restartApp(device);
     await signIn(user);
     await waitUntil(async () =>
       expect(await readDocument('tasks', task.id)).toMatchObject({ done: true }),
