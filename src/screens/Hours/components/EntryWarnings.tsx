@@ -9,19 +9,15 @@ import { useSessionQuery } from '@/hooks/useQuery';
 
 import { useEntrySummary } from '../hooks/useEntrySummary';
 
-/** Warnings about a valid `draft`. They do not block saving. */
+/** Shows at most one warning, which leaves room for the keyboard. It does not block saving. */
 export function EntryWarnings({ draft }: { draft: TimeEntry }) {
   const { t } = useTranslation();
   const entries = useSessionQuery('timeEntries').documents;
   const overlappingEntry = findOverlappingEntry(entries, draft, useNow());
   const isLong = draft.end !== null && draft.end - draft.start > LONG_ENTRY_MS;
 
-  return (
-    <>
-      {overlappingEntry && <OverlapBanner entry={overlappingEntry} />}
-      {isLong && <Banner tone="warning" message={t('hours.form.longWarning')} />}
-    </>
-  );
+  if (overlappingEntry) return <OverlapBanner entry={overlappingEntry} />;
+  return isLong ? <Banner tone="warning" message={t('hours.form.longWarning')} /> : null;
 }
 
 function OverlapBanner({ entry }: { entry: TimeEntry }) {
