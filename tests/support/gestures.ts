@@ -1,5 +1,4 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { RefreshControl } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 
 import { toDatetime, toLocalDate, toLocalTime } from '@/domain/dates';
@@ -11,16 +10,6 @@ type PickerOwner = Pick<FakeServices, 'dateTimePicker'>;
 /** Reveals the actions of the swipeable row that contains `element`. */
 export function swipeLeft(element: ReactTestInstance): void {
   fireEvent(element, 'swipeLeft');
-}
-
-/** Swipes down the sheet that contains `element`. */
-export function dismissSheet(element: ReactTestInstance): void {
-  fireEvent(element, 'dismissSheet');
-}
-
-/** Pulls the most recently mounted list that can refresh. */
-export async function pullToRefresh(): Promise<void> {
-  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
 }
 
 async function pickValue(

@@ -60,9 +60,8 @@ export function BottomSheetModal({ ref, children, onDismiss, backdropComponent }
 
   useLayoutEffect(() => {
     if (!isPresented) return;
-    const content = <View onDismissSheet={onDismiss}>{children}</View>;
-    setSheets((sheets) => new Map(sheets).set(id, { content, isModal }));
-  }, [children, id, isModal, isPresented, onDismiss, setSheets]);
+    setSheets((sheets) => new Map(sheets).set(id, { content: children, isModal }));
+  }, [children, id, isModal, isPresented, setSheets]);
 
   useLayoutEffect(() => {
     if (!isPresented) return;
