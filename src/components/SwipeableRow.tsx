@@ -57,7 +57,7 @@ export function SwipeableRow({ itemId, action, children }: SwipeableRowProps) {
     >
       {children({
         accessibilityActions: [{ name: label, label }],
-        onAccessibilityAction: runAction,
+        onAccessibilityAction: () => action.onPress(),
       })}
     </ReanimatedSwipeable>
   );
