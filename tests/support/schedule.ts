@@ -58,6 +58,6 @@ export async function fillNewShift(project: Project, ...people: User[]): Promise
 }
 
 export async function saveAndClose(): Promise<void> {
-  pressButton(/^Save/);
+  fireEvent.press(await screen.findByRole('button', { name: /^Save/, busy: false }));
   await screen.findByRole('button', { name: 'Add shift' });
 }

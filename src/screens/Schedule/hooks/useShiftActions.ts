@@ -7,8 +7,6 @@ import type { Shift } from '@/domain/schemas/shift';
 import { useDocument } from '@/hooks/useDocument';
 import { useQuery } from '@/hooks/useQuery';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
-import { selectServerDocument } from '@/store/documentSelectors';
 import { plannerQueries } from '@/sync/queries';
 
 /** What another planner did to the edited shift after the editor opened. */
@@ -29,7 +27,6 @@ interface ShiftActions {
  */
 export function useShiftActions(base: Shift | null, userIds: readonly string[]): ShiftActions {
   const { system } = useServices();
-  const { cacheStore } = useSession();
   const save = usePlannerAction('saveShift');
   const cancel = usePlannerAction('cancelShift');
   const [mutationId] = useState(() => system.createId());
@@ -39,8 +36,7 @@ export function useShiftActions(base: Shift | null, userIds: readonly string[]):
   const getShiftId = (userId: string): string => base?.id ?? `${mutationId}-${userId}`;
   const isOwnVersion = (shift: Shift): boolean => shift.recentMutationIds.at(-1) === mutationId;
   const removedIds = difference(attemptedIds, userIds.map(getShiftId));
-  // The visible week has these shifts too, unless the date changed after the attempt.
-  useQuery(removedIds.length > 0 ? plannerQueries.shiftsById(...removedIds) : null);
+  const removed = useQuery(removedIds.length > 0 ? plannerQueries.shiftsById(...removedIds) : null);
 
   function findConflict(): ShiftConflict | null {
     if (base === null || status !== 'ready') return null;
@@ -52,7 +48,7 @@ export function useShiftActions(base: Shift | null, userIds: readonly string[]):
   /** Cancels what an earlier attempt created for people who are no longer selected. */
   async function cancelRemovedShifts(): Promise<boolean> {
     for (const id of removedIds) {
-      const stored = selectServerDocument(cacheStore.getState(), 'shifts', id);
+      const stored = removed.documents.find((shift) => shift.id === id);
       if (stored && !isOwnVersion(stored)) continue;
       // With a null version, the call fails if the shift exists and succeeds if it does not.
       if (await cancel.run({ id, expectedUpdatedAt: stored?.updatedAt ?? null })) return false;
@@ -85,7 +81,8 @@ export function useShiftActions(base: Shift | null, userIds: readonly string[]):
   return {
     mutationId,
     conflict: findConflict(),
-    isRunning: save.isRunning || cancel.isRunning,
+    // Cancelling a removed shift needs its version, so a save waits until that is known.
+    isRunning: save.isRunning || cancel.isRunning || removed.status === 'loading',
     saveShifts,
     cancelShift,
   };
