@@ -1,3 +1,4 @@
+import benchmarkConfig from '../../firebase.benchmark.json';
 import devConfig from '../../firebase.dev.json';
 import testConfig from '../../firebase.test.json';
 
@@ -36,6 +37,12 @@ export const TEST_EMULATORS: EmulatorSet = {
   projectId: 'demo-showday-test',
   configFile: 'firebase.test.json',
   ...getPorts(testConfig),
+};
+
+export const BENCHMARK_EMULATORS: EmulatorSet = {
+  projectId: 'demo-showday-benchmark',
+  configFile: 'firebase.benchmark.json',
+  ...getPorts(benchmarkConfig),
 };
 
 /** Returns the environment variables that point the Admin SDK at `emulators`. */
