@@ -8,6 +8,7 @@ import { openLink, renderApp, signIn } from './app';
 import { createProject, createUniqueId } from './builders';
 import { createDevice, type Device } from './device';
 import { pressButton } from './hours';
+import { waitUntil } from './waitUntil';
 
 /** A Wednesday in a week that only the schedule's tests use, since a planner sees every shift. */
 export const SCHEDULE_DATE = '2031-03-12';
@@ -59,5 +60,6 @@ export async function fillNewShift(project: Project, ...people: User[]): Promise
 
 export async function saveAndClose(): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name: /^Save/, busy: false }));
-  await screen.findByRole('button', { name: 'Add shift' });
+  // A function's first call on a new emulator can exceed the timeout of findBy.
+  await waitUntil(() => screen.getByLabelText('Add shift'));
 }
