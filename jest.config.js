@@ -1,5 +1,6 @@
 const androidPreset = require('jest-expo/android/jest-preset');
 const iosPreset = require('jest-expo/ios/jest-preset');
+const { availableParallelism } = require('node:os');
 
 // Set here, because a worker inherits its time zone and cannot change it from a test.
 process.env.TZ = 'Europe/Amsterdam';
@@ -80,6 +81,8 @@ function createEmulatorProject(displayName, options, testPattern) {
 const ACCEPTANCE_PATTERN = 'acceptance/**/*.test.tsx';
 
 module.exports = {
+  // Jest's default leaves one core idle, which is half of a 2-core machine.
+  maxWorkers: Math.min(availableParallelism(), 4),
   testTimeout: 60_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
