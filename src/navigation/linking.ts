@@ -59,7 +59,7 @@ const LINK_CONFIG: LinkingOptions<RootStackParamList>['config'] = {
 /** Returns undefined for a link that is not the app's, or that the user's role cannot open. */
 export function getLinkAction(url: string, isPlanner: boolean): NavigationAction | undefined {
   if (!url.startsWith(LINK_PREFIX)) return undefined;
-  const path = url.slice(LINK_PREFIX.length);
+  const path = url.slice(LINK_PREFIX.length).replace(/^\/+/, '');
   if (path.startsWith('planner/') && !isPlanner) return undefined;
   const state = getStateFromPath(path, LINK_CONFIG);
   return (
