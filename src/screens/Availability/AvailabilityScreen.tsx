@@ -10,6 +10,8 @@ import { useRefreshControl } from '@/components/useRefreshControl';
 import { isDateInRange } from '@/domain/availability/selection';
 import { getMonth, toLocalDate } from '@/domain/dates';
 import { findOverlappingLeave } from '@/domain/leave/leaveRequests';
+import { isAvailabilityDecision } from '@/domain/notifications/unread';
+import { useMarkReadOnFocus } from '@/hooks/useMarkReadOnFocus';
 import { useMonthShifts } from '@/hooks/useMonthShifts';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useSession } from '@/hooks/useSession';
@@ -36,6 +38,7 @@ export function AvailabilityScreen({ route }: ScreenProps<'Availability'>) {
     route.params,
     today,
   );
+  useMarkReadOnFocus((notification) => isAvailabilityDecision(notification, selection?.from));
   const { availabilityByDate, monthDays, status } = useAvailability(month);
   const leaveRequests = useSessionQuery('leaveRequests').documents;
   const shiftDates = new Set(

@@ -9,6 +9,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { PendingChangesBanner } from '@/components/PendingChangesBanner';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
+import { ShiftsWithoutHours } from '@/components/ShiftsWithoutHours';
 import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { getMonth, getWeekEndDate, getWeekStartDate, toLocalDate } from '@/domain/dates';
 import { selectFinishedEntries } from '@/domain/hours/totals';
@@ -22,7 +23,6 @@ import { BalanceCard } from './components/BalanceCard';
 import { DeleteEntrySheet } from './components/DeleteEntrySheet';
 import { EntryRow } from './components/EntryRow';
 import { LongTimerBanner } from './components/LongTimerBanner';
-import { ShiftsWithoutHours } from './components/ShiftsWithoutHours';
 import { TimerCard } from './components/TimerCard';
 import { TimesheetCard } from './components/TimesheetCard';
 import { WeekCard } from './components/WeekCard';
@@ -110,7 +110,11 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
         footer={
           status === 'ready' && (
             <>
-              <ShiftsWithoutHours shifts={shiftsWithoutHours} />
+              <ShiftsWithoutHours
+                shifts={shiftsWithoutHours}
+                canAddHours
+                onShiftPress={(shiftId) => navigation.navigate('TimeEntryForm', { shiftId })}
+              />
               <TimesheetCard initialMonth={getMonth(defaultDate)} />
             </>
           )

@@ -10,13 +10,13 @@ import { QueryState } from '@/components/QueryState';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { ShiftsWithoutHours } from '@/components/ShiftsWithoutHours';
 import { selectUnreviewedEntries } from '@/domain/review/personWeeks';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
-import { useDocument } from '@/hooks/useDocument';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/navigation';
 
-import { MissingHoursSection } from './components/MissingHoursSection';
 import { ReviewEntryRow } from './components/ReviewEntryRow';
 import { ReviewSheet } from './components/ReviewSheet';
 import { WeekTotalsCard } from './components/WeekTotalsCard';
@@ -27,7 +27,7 @@ export function PersonHoursReviewScreen({ route, navigation }: ScreenProps<'Pers
   const { userId, weekStartDate } = route.params;
   const { t } = useTranslation();
   const { refresh } = useSession();
-  const { document: profile } = useDocument('profiles', userId);
+  const name = usePersonName(userId);
   const { personWeeks, status } = usePersonWeeks(weekStartDate);
   const { isRunning, reviewEntries } = useReviewEntries();
   // Holds the entry as the planner saw it, whatever arrives while the sheet is open.
@@ -39,7 +39,7 @@ export function PersonHoursReviewScreen({ route, navigation }: ScreenProps<'Pers
 
   return (
     <Screen
-      title={profile?.name ?? t('common.unknownPerson')}
+      title={name}
       onRefresh={refresh}
       footer={
         unreviewedEntries.length > 0 && (
@@ -75,7 +75,10 @@ export function PersonHoursReviewScreen({ route, navigation }: ScreenProps<'Pers
             </RowCard>
           </Section>
         )}
-        <MissingHoursSection shifts={personWeek?.shiftsWithoutHours ?? []} />
+        <ShiftsWithoutHours
+          shifts={personWeek?.shiftsWithoutHours ?? []}
+          onShiftPress={(shiftId) => navigation.navigate('ShiftDetail', { shiftId })}
+        />
       </QueryState>
       {openEntry && <ReviewSheet entry={openEntry} onClose={() => setOpenEntry(null)} />}
     </Screen>

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
+import { KIND_APPEARANCES } from '@/components/availabilityAppearances';
 import { CalendarDay } from '@/components/CalendarDay';
 import { CalendarDot } from '@/components/CalendarDot';
 import type { Availability, LeaveRequest } from '@/domain/schemas/request';
 import { useTheme } from '@/theme/useTheme';
 
-import { KIND_APPEARANCES } from '../kindAppearances';
 import { getDayStyles } from './dayStyles';
 
 interface AvailabilityDayProps {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KIND_APPEARANCES } from '@/components/availabilityAppearances';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Availability } from '@/domain/schemas/request';
@@ -8,7 +9,7 @@ import { useServices } from '@/hooks/useServices';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { KIND_APPEARANCES, KINDS } from '../kindAppearances';
+const KINDS = ['available', 'partial', 'unavailable'] as const;
 
 interface KindOptionsProps {
   value: Availability['kind'] | null;

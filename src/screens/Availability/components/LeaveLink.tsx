@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
+import { KIND_APPEARANCES } from '@/components/availabilityAppearances';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
@@ -8,8 +9,6 @@ import { calculateRemainingLeaveHours } from '@/domain/leave/balance';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useUser } from '@/hooks/useSession';
 import { useFormatters } from '@/i18n/useFormatters';
-
-import { KIND_APPEARANCES } from '../kindAppearances';
 
 export function LeaveLink() {
   const { t } = useTranslation();

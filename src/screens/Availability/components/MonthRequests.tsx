@@ -2,6 +2,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KIND_APPEARANCES } from '@/components/availabilityAppearances';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
@@ -9,11 +10,10 @@ import { Section } from '@/components/Section';
 import { listAvailabilityPeriods } from '@/domain/availability/periods';
 import type { DateRange } from '@/domain/availability/selection';
 import type { Availability } from '@/domain/schemas/request';
+import { useDescribeAvailability } from '@/hooks/useDescribeAvailability';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
-import { useDescribeAvailability } from '../hooks/useDescribeAvailability';
-import { KIND_APPEARANCES } from '../kindAppearances';
 import { DecisionSummary } from './DecisionSummary';
 
 interface MonthRequestsProps {

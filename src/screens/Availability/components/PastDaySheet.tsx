@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Sheet } from '@/components/Sheet';
 import { Text } from '@/components/Text';
 import type { Availability } from '@/domain/schemas/request';
+import { useDescribeAvailability } from '@/hooks/useDescribeAvailability';
 import { useFormatters } from '@/i18n/useFormatters';
 
-import { useDescribeAvailability } from '../hooks/useDescribeAvailability';
 import { DecisionSummary } from './DecisionSummary';
 
 interface PastDaySheetProps {

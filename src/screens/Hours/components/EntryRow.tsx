@@ -6,18 +6,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { DateColumn } from '@/components/DateColumn';
 import { ListRow } from '@/components/ListRow';
 import { PendingBadge } from '@/components/PendingBadge';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { Text } from '@/components/Text';
 import { calculateWorkedMinutes } from '@/domain/hours/totals';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useEntryTimes } from '@/hooks/useEntryTimes';
 import { useIsPending } from '@/hooks/useMutations';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
-
-import { useProjectName } from '../hooks/useProjectName';
-import { DateColumn } from './DateColumn';
 
 interface EntryRowProps {
   entry: TimeEntry;
@@ -26,14 +26,10 @@ interface EntryRowProps {
 
 export function EntryRow({ entry, onDelete }: EntryRowProps) {
   const { t } = useTranslation();
-  const { formatDuration, formatTimeRange } = useFormatters();
+  const { formatDuration } = useFormatters();
   const navigation = useNavigation();
   const projectName = useProjectName(entry.projectId);
-  const details = [
-    entry.end !== null && formatTimeRange(entry.start, entry.end),
-    entry.breakMinutes > 0 &&
-      t('hours.breakDuration', { duration: formatDuration(entry.breakMinutes) }),
-  ];
+  const times = useEntryTimes(entry);
 
   return (
     <SwipeableRow
@@ -49,7 +45,7 @@ export function EntryRow({ entry, onDelete }: EntryRowProps) {
         <ListRow
           {...accessibilityProps}
           title={projectName}
-          subtitle={details.filter(Boolean).join(' · ')}
+          subtitle={times}
           leading={<DateColumn date={entry.date} />}
           trailing={
             <Text variant="rowTitle" isTabular>

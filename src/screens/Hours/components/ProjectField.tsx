@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { ProjectPickerSheet } from '@/components/ProjectPickerSheet';
 import { SelectField } from '@/components/SelectField';
-
-import { useProjectName } from '../hooks/useProjectName';
+import { useProjectName } from '@/hooks/useProjectName';
 
 interface ProjectFieldProps {
   projectId: string | null;

@@ -8,11 +8,11 @@ import { useTimer } from '@/components/useTimer';
 import { findShiftForClockIn } from '@/domain/hours/timer';
 import type { Shift } from '@/domain/schemas/shift';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { useProjectName } from '../hooks/useProjectName';
 import { TimerDetails } from './TimerDetails';
 import { TimerText } from './TimerText';
 

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import { toLocalDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
-
-import { useProjectName } from './useProjectName';
 
 /** Returns the entry's project, date and times in one line. */
 export function useEntrySummary({ projectId, start, end }: TimeEntry): string {

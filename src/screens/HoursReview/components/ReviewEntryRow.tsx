@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/Badge';
+import { DateColumn } from '@/components/DateColumn';
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import { calculateWorkedMinutes } from '@/domain/hours/totals';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useEntryTimes } from '@/hooks/useEntryTimes';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
-
-import { DateColumn } from '../../Hours/components/DateColumn';
-import { useProjectName } from '../../Hours/hooks/useProjectName';
-import { useEntryTimes } from '../hooks/useEntryTimes';
 
 interface ReviewEntryRowProps {
   entry: TimeEntry;

@@ -11,10 +11,10 @@ import { FormTextField } from '@/components/FormTextField';
 import { Text } from '@/components/Text';
 import { MAX_TEXT_LENGTH } from '@/domain/schemas/fields';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useEntryTimes } from '@/hooks/useEntryTimes';
 import { isDocumentOutdated } from '@/hooks/useServerAction';
 import { useFormatters } from '@/i18n/useFormatters';
 
-import { useEntryTimes } from '../hooks/useEntryTimes';
 import { useReviewEntries } from '../hooks/useReviewEntries';
 
 interface ReviewSheetProps {

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { KIND_APPEARANCES } from '@/components/availabilityAppearances';
 import { Avatar } from '@/components/Avatar';
 import { Button } from '@/components/Button';
 import { ListRow } from '@/components/ListRow';
@@ -11,7 +12,6 @@ import type { PendingRequest } from '@/domain/requests/pendingRequests';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-import { KIND_APPEARANCES } from '../../Availability/kindAppearances';
 import { useRequestTexts } from '../hooks/useRequestTexts';
 import { CollidingShifts } from './CollidingShifts';
 import type { Decision } from './DecisionSheet';

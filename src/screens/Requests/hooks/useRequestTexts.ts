@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MINUTES_PER_HOUR } from '@/domain/hours/totals';
 import type { PendingRequest } from '@/domain/requests/pendingRequests';
+import { useDescribeAvailability } from '@/hooks/useDescribeAvailability';
 import { useDocument } from '@/hooks/useDocument';
 import { useFormatters } from '@/i18n/useFormatters';
-
-import { useDescribeAvailability } from '../../Availability/hooks/useDescribeAvailability';
 
 interface RequestTexts {
   name: string;

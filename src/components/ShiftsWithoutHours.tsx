@@ -1,20 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow } from '@/components/ListRow';
-import { RowCard } from '@/components/RowCard';
-import { Section } from '@/components/Section';
-import { Text } from '@/components/Text';
 import { toLocalDate } from '@/domain/dates';
 import type { Shift } from '@/domain/schemas/shift';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
 import { useTheme } from '@/theme/useTheme';
 
-import { useProjectName } from '../hooks/useProjectName';
 import { DateColumn } from './DateColumn';
+import { ListRow } from './ListRow';
+import { RowCard } from './RowCard';
+import { Section } from './Section';
+import { Text } from './Text';
 
-export function ShiftsWithoutHours({ shifts }: { shifts: readonly Shift[] }) {
+interface RowProps {
+  /** Whether `onShiftPress` opens the form for a time entry. */
+  canAddHours?: boolean;
+  onShiftPress: (shiftId: string) => void;
+}
+
+export function ShiftsWithoutHours({
+  shifts,
+  ...rowProps
+}: RowProps & { shifts: readonly Shift[] }) {
   const { t } = useTranslation();
   if (shifts.length === 0) return null;
 
@@ -22,18 +30,21 @@ export function ShiftsWithoutHours({ shifts }: { shifts: readonly Shift[] }) {
     <Section title={t('hours.shiftsWithoutHours.title')}>
       <RowCard>
         {shifts.map((shift) => (
-          <AddHoursRow key={shift.id} shift={shift} />
+          <ShiftWithoutHoursRow key={shift.id} shift={shift} {...rowProps} />
         ))}
       </RowCard>
     </Section>
   );
 }
 
-function AddHoursRow({ shift }: { shift: Shift }) {
+function ShiftWithoutHoursRow({
+  shift,
+  canAddHours = false,
+  onShiftPress,
+}: RowProps & { shift: Shift }) {
   const { t } = useTranslation();
   const { tones } = useTheme();
   const { formatTimeRange } = useFormatters();
-  const navigation = useNavigation();
   const projectName = useProjectName(shift.projectId);
 
   return (
@@ -41,13 +52,15 @@ function AddHoursRow({ shift }: { shift: Shift }) {
       title={projectName}
       subtitle={formatTimeRange(shift.start, shift.end)}
       leading={<DateColumn date={toLocalDate(shift.start)} />}
-      trailing={<CirclePlus size={24} color={tones.primary.color} />}
-      hasChevron={false}
-      onPress={() => navigation.navigate('TimeEntryForm', { shiftId: shift.id })}
+      trailing={canAddHours && <CirclePlus size={24} color={tones.primary.color} />}
+      hasChevron={!canAddHours}
+      onPress={() => onShiftPress(shift.id)}
     >
-      <Text variant="caption" color="primary">
-        {t('hours.shiftsWithoutHours.add')}
-      </Text>
+      {canAddHours && (
+        <Text variant="caption" color="primary">
+          {t('hours.shiftsWithoutHours.add')}
+        </Text>
+      )}
     </ListRow>
   );
 }

@@ -3,8 +3,6 @@ import Clock from 'lucide-react-native/icons/clock';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import X from 'lucide-react-native/icons/x';
 
-export const KINDS = ['available', 'partial', 'unavailable'] as const;
-
 export const KIND_APPEARANCES = {
   available: { icon: Check, tone: 'success' },
   partial: { icon: Clock, tone: 'warning' },

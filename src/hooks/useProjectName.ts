@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDocument } from '@/hooks/useDocument';
+import { useDocument } from './useDocument';
 
 export function useProjectName(projectId: string | null): string {
   const { t } = useTranslation();
