@@ -3,8 +3,9 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
-import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,6 +14,7 @@ import { spacing } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
 import { SheetBackground, SheetHandle, SheetModalContainer, SheetScrim } from './SheetOverlay';
+import { useModalAccessibility } from './SheetProvider';
 import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
 
@@ -20,7 +22,7 @@ const FULL_SNAP_POINTS = ['100%'];
 
 export interface SheetProps {
   isOpen: boolean;
-  /** Called for the close button, the scrim, a swipe down and Android's back button. */
+  /** Called for the close button, the scrim, a swipe down, Android's back button and a screen change. */
   onClose: () => void;
   title: string;
   subtitle?: string;
@@ -53,18 +55,33 @@ function OpenSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // A change of `enableContentPanningGesture` remounts the content, which closes the keyboard.
+  const [isContentDraggable] = useState(canSwipeDown);
+  const navigation = use(NavigationContext);
   const requestClose = useCloseRequest(onClose);
+  useModalAccessibility(isModal);
 
   useEffect(() => {
+    const modal = modalRef.current;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    modal?.present();
+    // Without `dismiss`, a scrim press or a keyboard event interrupts the exit animation, and the
+    // sheet stays mounted without an owner that can close it.
+    return () => modal?.dismiss();
   }, []);
+
+  // A link or a notification can open another screen, which the sheet would cover.
+  useEffect(() => {
+    if (isModal) return navigation?.addListener('blur', requestClose);
+  }, [isModal, navigation, requestClose]);
 
   const renderScrim = useCallback(
     (props: BottomSheetBackdropProps) => <SheetScrim {...props} onPress={requestClose} />,
     [requestClose],
   );
 
+  // VoiceOver's escape gesture goes to native ancestors, so the view must not be flattened.
+  const escapeProps = { collapsable: false, onAccessibilityEscape: requestClose };
   const contentStyle = [styles.content, { paddingBottom: insets.bottom + spacing.lg }];
   const content = (
     <IsInSheetContext value>
@@ -103,7 +120,7 @@ function OpenSheet({
       enableDynamicSizing={height === 'content'}
       snapPoints={height === 'full' ? FULL_SNAP_POINTS : undefined}
       enablePanDownToClose={canSwipeDown}
-      enableContentPanningGesture={canSwipeDown}
+      enableContentPanningGesture={isContentDraggable}
       keyboardBlurBehavior="restore"
       backdropComponent={isModal ? renderScrim : undefined}
       containerComponent={isModal ? SheetModalContainer : undefined}
@@ -111,10 +128,13 @@ function OpenSheet({
       handleComponent={SheetHandle}
     >
       {height === 'full' ? (
-        <View style={[contentStyle, styles.full]}>{content}</View>
+        <View {...escapeProps} style={[contentStyle, styles.full]}>
+          {content}
+        </View>
       ) : (
         <BottomSheetScrollView keyboardShouldPersistTaps="handled">
           <View
+            {...escapeProps}
             style={contentStyle}
             onLayout={(event) => onContentHeightChange?.(event.nativeEvent.layout.height)}
           >

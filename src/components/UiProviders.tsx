@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,6 +14,7 @@ import type { ColorScheme } from '@/services/systemServices';
 import { themes } from '@/theme/themes';
 import { ThemeContext } from '@/theme/useTheme';
 
+import { SheetProvider } from './SheetProvider';
 import { Toasters } from './toasts';
 
 interface UiProvidersProps {
@@ -36,10 +36,7 @@ export function UiProviders({ colorScheme, locale, children }: UiProvidersProps)
             <I18nextProvider i18n={i18n}>
               <FormattersContext value={formatters}>
                 <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-                {/* A modal sheet hides its siblings from VoiceOver; toasts must not be among them. */}
-                <View collapsable={false} style={styles.fill}>
-                  <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
-                </View>
+                <SheetProvider>{children}</SheetProvider>
                 <Toasters />
               </FormattersContext>
             </I18nextProvider>

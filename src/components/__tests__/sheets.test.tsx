@@ -1,3 +1,5 @@
+import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
@@ -8,6 +10,7 @@ import { FormSheet } from '../FormSheet';
 import { MultiPickerSheet, PickerSheet } from '../PickerSheet';
 import { Sheet } from '../Sheet';
 import { Text } from '../Text';
+import { TextField } from '../TextField';
 
 const NAMES = ['Anna', 'Bram', 'Cas', 'Daan', 'Eva', 'Femke', 'Gijs', 'Zoë de Wit'];
 const OPTIONS = NAMES.map((name) => ({ id: name, label: name }));
@@ -41,6 +44,55 @@ describe('Sheet', () => {
     act(() => void expect(onBackPress()).toBe(true));
     expect(onClose).toHaveBeenCalledTimes(1);
   });
+
+  it("calls onClose for VoiceOver's escape gesture", () => {
+    const onClose = jest.fn();
+    renderComponent(
+      <Sheet isOpen onClose={onClose} title="Title">
+        <Text>Content</Text>
+      </Sheet>,
+    );
+    fireEvent(screen.getByText('Content'), 'accessibilityEscape');
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
+
+  it.each([
+    { isModal: true, hiddenViewCount: 1 },
+    { isModal: false, hiddenViewCount: 0 },
+  ])('hides the screens from TalkBack only if modal (isModal: $isModal)', (testCase) => {
+    renderComponent(
+      <Sheet isOpen isModal={testCase.isModal} onClose={jest.fn()} title="Title">
+        <Text>Content</Text>
+      </Sheet>,
+    );
+    const hiddenViews = screen.UNSAFE_root.findAll(
+      ({ type, props }) =>
+        type === 'View' && props.importantForAccessibility === 'no-hide-descendants',
+    );
+    expect(hiddenViews).toHaveLength(testCase.hiddenViewCount);
+  });
+
+  it('calls onClose when another screen opens', () => {
+    const Stack = createNativeStackNavigator();
+    const navigationRef = createNavigationContainerRef();
+    const onClose = jest.fn();
+    renderComponent(
+      <NavigationContainer ref={navigationRef}>
+        <Stack.Navigator>
+          <Stack.Screen name="Owner">
+            {() => (
+              <Sheet isOpen onClose={onClose} title="Title">
+                <Text>Content</Text>
+              </Sheet>
+            )}
+          </Stack.Screen>
+          <Stack.Screen name="Linked">{() => null}</Stack.Screen>
+        </Stack.Navigator>
+      </NavigationContainer>,
+    );
+    act(() => navigationRef.navigate('Linked'));
+    expect(onClose).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('ConfirmSheet', () => {
@@ -72,6 +124,23 @@ describe('FormSheet', () => {
     pressButton('Close');
     return onClose;
   }
+
+  it('keeps the focused input mounted when the first character makes it dirty', () => {
+    function NoteSheet() {
+      const [note, setNote] = useState('');
+      return (
+        <FormSheet isOpen isDirty={note !== ''} onClose={jest.fn()} title="Title">
+          <TextField label="Note" value={note} onChangeText={setNote} />
+        </FormSheet>
+      );
+    }
+    renderComponent(<NoteSheet />);
+    const input = screen.getByLabelText('Note');
+
+    fireEvent.changeText(input, 'a');
+
+    expect(screen.getByLabelText('Note') === input).toBe(true);
+  });
 
   it('closes without confirmation when it is not dirty', () => {
     expect(renderFormSheet(false)).toHaveBeenCalled();

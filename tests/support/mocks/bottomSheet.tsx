@@ -40,7 +40,13 @@ export function BottomSheetModalProvider({ children }: PropsWithChildren) {
 }
 
 /** Has content only while it is presented. */
-export function BottomSheetModal({ ref, children, onDismiss, backdropComponent }) {
+export function BottomSheetModal({
+  ref,
+  children,
+  onDismiss,
+  backdropComponent,
+  enableContentPanningGesture,
+}) {
   const id = useId();
   const setSheets = use(SetSheetsContext);
   if (setSheets === null) throw new Error('BottomSheetModal requires a BottomSheetModalProvider');
@@ -60,8 +66,10 @@ export function BottomSheetModal({ ref, children, onDismiss, backdropComponent }
 
   useLayoutEffect(() => {
     if (!isPresented) return;
-    setSheets((sheets) => new Map(sheets).set(id, { content: children, isModal }));
-  }, [children, id, isModal, isPresented, setSheets]);
+    // The library remounts the content when `enableContentPanningGesture` changes.
+    const content = <View key={String(enableContentPanningGesture)}>{children}</View>;
+    setSheets((sheets) => new Map(sheets).set(id, { content, isModal }));
+  }, [children, enableContentPanningGesture, id, isModal, isPresented, setSheets]);
 
   useLayoutEffect(() => {
     if (!isPresented) return;
