@@ -32,7 +32,10 @@ export function showUndoToast(message: string, onUndo: () => void): void {
   });
 }
 
-/** Errors appear at the top, where the keyboard cannot cover them; Undo is near the thumb. */
+/**
+ * Errors appear at the top, where the keyboard cannot cover them; Undo is near the thumb. On iOS,
+ * the default `fullWindowOverlay` is modal: VoiceOver could reach nothing else while a toast shows.
+ */
 export function Toasters() {
   const insets = useSafeAreaInsets();
 
@@ -42,8 +45,9 @@ export function Toasters() {
         position="bottom-center"
         offset={insets.bottom + BOTTOM_OFFSET}
         swipeToDismissDirection="left"
+        fullWindowOverlay={false}
       />
-      <Toaster id={ERROR_TOASTER_ID} position="top-center" />
+      <Toaster id={ERROR_TOASTER_ID} position="top-center" fullWindowOverlay={false} />
     </>
   );
 }
