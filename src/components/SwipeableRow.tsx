@@ -28,6 +28,8 @@ export function SwipeableRow({ itemId, action, children }: SwipeableRowProps) {
 
   useLayoutEffect(() => {
     swipeableRef.current?.reset();
+    // `reset` leaves the open row's tap gesture enabled, which would cancel each press on the row.
+    swipeableRef.current?.close();
   }, [itemId]);
 
   function runAction(): void {
