@@ -13,6 +13,7 @@ import { createEmulatorClients } from '../emulators/emulatorClients';
 import { DEV_EMULATORS } from '../emulators/emulatorSets';
 import { createFakePushService } from '../fakes/fakePushService';
 import { createSamplePush } from '../fakes/samplePush';
+import { createScriptedPush } from './scriptedPush';
 
 const firebase = createEmulatorClients({
   projectId: DEV_EMULATORS.projectId,
@@ -21,16 +22,16 @@ const firebase = createEmulatorClients({
   authPersistence: createAuthPersistence(),
 });
 const nativeServices = createNativeServices({ firebase });
-const push = createFakePushService(nativeServices.system.createId);
+const fakePush = createFakePushService(nativeServices.system.createId);
 const services: AppServices = {
   ...nativeServices,
-  push,
+  push: createScriptedPush(nativeServices.push, fakePush),
   media: createMediaStore(firebase.functions, nativeServices.files),
 };
 
 registerDevMenuItems([
-  { name: 'Receive a push', callback: () => push.emitMessage(createSamplePush(firebase)) },
-  { name: 'Tap a push', callback: () => push.emitTap(createSamplePush(firebase)) },
+  { name: 'Receive a push', callback: () => fakePush.emitMessage(createSamplePush(firebase)) },
+  { name: 'Tap a push', callback: () => fakePush.emitTap(createSamplePush(firebase)) },
 ]).catch(services.reportError);
 
 registerWidget();

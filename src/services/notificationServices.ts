@@ -44,7 +44,7 @@ export interface Reminder extends PushMessage {
 
 export interface ReminderService {
   /** Makes `reminders` the only scheduled local notifications. */
-  replaceAll(reminders: Reminder[]): Promise<void>;
+  replaceAll(reminders: Reminder[], channelNames: ChannelNames): Promise<void>;
 }
 
 export interface WidgetService {

@@ -4,6 +4,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import type { CollectionName, DocumentOf } from '@/domain/collections';
 import { planReminders } from '@/domain/notifications/reminders';
 import { isTimerRunning } from '@/domain/schemas/timeEntry';
+import type { Locale } from '@/domain/schemas/user';
 import type { Query } from '@/domain/sync/query';
 import { buildWidgetState } from '@/domain/widget/buildWidgetState';
 import type { WidgetState } from '@/domain/widget/widgetState';
@@ -26,11 +27,13 @@ export function startDeviceSync(
   preferences: PreferencesStore,
 ): Unsubscribe {
   const { userId, cacheStore, queue, queries } = session;
+  const getLocale = (): Locale =>
+    selectLocale(preferences.getState(), services.system.getLanguageCodes());
   const widget = createChangeWriter(services, (state: WidgetState) =>
     services.widget.update(state),
   );
   const reminders = createChangeWriter(services, (list: Reminder[]) =>
-    services.reminders.replaceAll(list),
+    services.reminders.replaceAll(list, createDeviceTexts(getLocale()).channelNames),
   );
 
   function selectDocuments<Name extends CollectionName>(
@@ -46,8 +49,7 @@ export function startDeviceSync(
 
     const now = services.clock.now();
     const settings = preferences.getState();
-    const locale = selectLocale(settings, services.system.getLanguageCodes());
-    const texts = createDeviceTexts(locale, selectDocuments(queries.projects));
+    const texts = createDeviceTexts(getLocale(), selectDocuments(queries.projects));
     const shifts = selectDocuments(queries.shifts);
     const runningEntry = selectDocuments(queries.timeEntries).find(isTimerRunning) ?? null;
 

@@ -35,7 +35,7 @@ export async function releaseDevice(
 
   await Promise.all([
     runStep(() => services.widget.update(buildWidgetState([], services.clock.now(), texts))),
-    runStep(() => services.reminders.replaceAll([])),
+    runStep(() => services.reminders.replaceAll([], texts.channelNames)),
     runStep(() => services.push.unregister()),
     session !== null &&
       selectIsOnline(session.store.getState()) &&

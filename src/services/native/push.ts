@@ -1,10 +1,11 @@
-import notifee, { AndroidImportance } from '@notifee/react-native';
+import notifee from '@notifee/react-native';
 import { getIosPushNotificationServiceEnvironmentAsync } from 'expo-application';
 import * as Notifications from 'expo-notifications';
 import pTimeout from 'p-timeout';
 import { Platform } from 'react-native';
 
-import type { NotificationPermission, PushService } from '../notificationServices';
+import type { ChannelNames, NotificationPermission, PushService } from '../notificationServices';
+import { createChannels } from './notificationChannels';
 import { createLocalNotification, parsePushMessage } from './notificationContent';
 import { observeNotificationTaps } from './notificationTaps';
 import { reportError } from './reportError';
@@ -21,6 +22,17 @@ async function getPermission(): Promise<NotificationPermission> {
   // Android 13 reports `denied` with `canAskAgain` both before the first prompt and after a refusal.
   const wasRequested = (await storage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
   return canAskAgain && !wasRequested ? 'undetermined' : 'denied';
+}
+
+/** Shows the system prompt unless the user has answered it. Resolves with whether it is granted. */
+export async function requestNotificationPermission(channelNames: ChannelNames): Promise<boolean> {
+  // Android 13 shows its permission prompt only when a channel exists.
+  await createChannels(channelNames);
+  if ((await getPermission()) === 'undetermined') {
+    await Notifications.requestPermissionsAsync();
+    await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  }
+  return (await getPermission()) === 'granted';
 }
 
 async function getGatewayName(): Promise<string> {
@@ -46,20 +58,7 @@ export function createPushService(): PushService {
     onTap: observeNotificationTaps(),
 
     async register(channelNames) {
-      // Android 13 shows its permission prompt only when a channel exists.
-      await notifee.createChannels(
-        Object.entries(channelNames).map(([id, name]) => ({
-          id,
-          name,
-          importance: AndroidImportance.HIGH,
-          sound: 'default',
-        })),
-      );
-      if ((await getPermission()) === 'undetermined') {
-        await Notifications.requestPermissionsAsync();
-        await storage.setItem(PERMISSION_REQUESTED_KEY, 'true');
-      }
-      if ((await getPermission()) !== 'granted') return { status: 'denied' };
+      if (!(await requestNotificationPermission(channelNames))) return { status: 'denied' };
 
       try {
         const { data } = await pTimeout(Notifications.getDevicePushTokenAsync(), {

@@ -3,6 +3,7 @@ import { sortBy } from 'es-toolkit/array';
 import { Mutex } from 'es-toolkit/promise';
 
 import type { Reminder, ReminderService } from '../notificationServices';
+import { createChannels } from './notificationChannels';
 import { createLocalNotification } from './notificationContent';
 
 // iOS drops the pending notifications beyond 64. The later reminders follow at the next call.
@@ -27,10 +28,12 @@ export function createReminderService(): ReminderService {
   const mutex = new Mutex();
 
   return {
-    async replaceAll(reminders) {
+    async replaceAll(reminders, channelNames) {
       await mutex.acquire();
       try {
         await notifee.cancelTriggerNotifications();
+        // With push turned off, nothing else creates the channels.
+        await createChannels(channelNames);
         const minTriggerAt = Date.now() + MIN_LEAD_TIME_MS;
         const futureReminders = reminders.filter(({ triggerAt }) => triggerAt > minTriggerAt);
         await Promise.all(

@@ -3,11 +3,13 @@ import { notifeeNativeModule } from './mockNotifeeNativeModule';
 import { AlarmType } from '@notifee/react-native';
 
 import { createReminderService } from '../reminders';
+import { describePlatform } from './platformTests';
 
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 const NOW = Date.parse('2027-01-15T08:00');
 const HOUR_MS = 3_600_000;
+const CHANNEL_NAMES = { updates: 'Updates', reminders: 'Reminders' };
 const triggersById = new Map();
 
 function createReminder(id, hoursFromNow) {
@@ -26,7 +28,7 @@ beforeEach(() => {
 });
 
 test('schedules an inexact alarm at triggerAt', async () => {
-  await createReminderService().replaceAll([createReminder('a', 1)]);
+  await createReminderService().replaceAll([createReminder('a', 1)], CHANNEL_NAMES);
 
   expect(triggersById.get('a')).toMatchObject({
     timestamp: NOW + HOUR_MS,
@@ -35,7 +37,10 @@ test('schedules an inexact alarm at triggerAt', async () => {
 });
 
 test('skips a reminder in the past', async () => {
-  await createReminderService().replaceAll([createReminder('a', -1), createReminder('b', 1)]);
+  await createReminderService().replaceAll(
+    [createReminder('a', -1), createReminder('b', 1)],
+    CHANNEL_NAMES,
+  );
 
   expect([...triggersById.keys()]).toEqual(['b']);
 });
@@ -44,8 +49,8 @@ test('keeps only the reminders of the last of two overlapping calls', async () =
   const service = createReminderService();
 
   await Promise.all([
-    service.replaceAll([createReminder('a', 1)]),
-    service.replaceAll([createReminder('b', 1)]),
+    service.replaceAll([createReminder('a', 1)], CHANNEL_NAMES),
+    service.replaceAll([createReminder('b', 1)], CHANNEL_NAMES),
   ]);
 
   expect([...triggersById.keys()]).toEqual(['b']);
@@ -56,7 +61,7 @@ test('schedules the earliest 50 reminders', async () => {
     createReminder(`r${70 - index}`, 70 - index),
   );
 
-  await createReminderService().replaceAll(reminders);
+  await createReminderService().replaceAll(reminders, CHANNEL_NAMES);
 
   expect([...triggersById.keys()]).toEqual(
     Array.from({ length: 50 }, (_, index) => `r${index + 1}`),
@@ -66,9 +71,22 @@ test('schedules the earliest 50 reminders', async () => {
 test('accepts a call after one that failed', async () => {
   const service = createReminderService();
   notifeeNativeModule.cancelTriggerNotifications.mockRejectedValueOnce(new Error('failed'));
-  await expect(service.replaceAll([])).rejects.toThrow('failed');
+  await expect(service.replaceAll([], CHANNEL_NAMES)).rejects.toThrow('failed');
 
-  await service.replaceAll([createReminder('a', 1)]);
+  await service.replaceAll([createReminder('a', 1)], CHANNEL_NAMES);
 
   expect([...triggersById.keys()]).toEqual(['a']);
+});
+
+describePlatform('android', () => {
+  test('creates the channel of a reminder without a push registration', async () => {
+    notifeeNativeModule.createChannels.mockClear();
+
+    await createReminderService().replaceAll([createReminder('a', 1)], CHANNEL_NAMES);
+
+    const [{ android }] = notifeeNativeModule.createTriggerNotification.mock.lastCall;
+    expect(notifeeNativeModule.createChannels.mock.lastCall[0]).toContainEqual(
+      expect.objectContaining({ id: android.channelId, name: 'Reminders' }),
+    );
+  });
 });
