@@ -1,6 +1,7 @@
 import { HttpsError } from 'firebase-functions/https';
 
 import {
+  hasMediaSignature,
   MAX_MEDIA_BYTES,
   type MediaExtension,
   type MediaKeyParts,
@@ -9,13 +10,6 @@ import {
 
 /** Common file systems refuse a longer file name. */
 const MAX_KEY_LENGTH = 255;
-const HEADER_BYTE_COUNT = 1024;
-
-/** Matched against the header as Latin-1. Some web shops put a BOM or blank lines before a PDF. */
-const SIGNATURES: Record<MediaExtension, RegExp> = {
-  pdf: /^(\xEF\xBB\xBF)?\s*%PDF-/,
-  jpg: /^\xFF\xD8\xFF/,
-};
 
 export function requireMediaKey(key: string): MediaKeyParts {
   const keyParts = key.length <= MAX_KEY_LENGTH ? parseMediaKey(key) : null;
@@ -42,7 +36,7 @@ export function decodeMediaContent(base64: string, extension: MediaExtension): B
   if (content.toString('base64') !== base64) {
     throw new HttpsError('invalid-argument', 'base64 must be padded base64 without whitespace');
   }
-  if (!SIGNATURES[extension].test(content.toString('latin1', 0, HEADER_BYTE_COUNT))) {
+  if (!hasMediaSignature(base64, extension)) {
     throw new HttpsError('invalid-argument', `File content lacks the ${extension} signature`);
   }
   return content;

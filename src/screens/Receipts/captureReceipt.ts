@@ -1,6 +1,5 @@
-import { formatMediaKey, MAX_MEDIA_BYTES } from '@/domain/media';
+import { formatMediaKey, hasMediaSignature, MAX_MEDIA_BYTES } from '@/domain/media';
 import { parseReceipt, type TextLine } from '@/domain/receipts/parseReceipt';
-import { hasPdfSignature } from '@/domain/receipts/pdfSignature';
 import {
   applyRecognition,
   createEmptyValues,
@@ -62,9 +61,12 @@ export async function createDraftFromPdf(
   const path = getPendingMediaPath(pdfPath);
   try {
     await files.importFile(pdfUri, path);
-    if (((await files.getSize(path)) ?? 0) > MAX_MEDIA_BYTES)
+    if (((await files.getSize(path)) ?? 0) > MAX_MEDIA_BYTES) {
       throw new RefusedFileError('tooLarge');
-    if (!hasPdfSignature(await files.readBase64(path))) throw new RefusedFileError('notPdf');
+    }
+    if (!hasMediaSignature(await files.readBase64(path), 'pdf')) {
+      throw new RefusedFileError('notPdf');
+    }
     await session.receiptDrafts.add(draft);
     return draft;
   } catch (error) {
