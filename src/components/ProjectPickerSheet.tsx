@@ -33,7 +33,7 @@ export function ProjectPickerSheet({ date, isRequired, ...pickerProps }: Project
   const options = [
     {
       id: null,
-      label: t('receipts.noProject'),
+      label: t('common.noProject'),
       leading: <IconSquare icon={Folder} tone="neutral" />,
     },
     ...sortBy(projects, [countDaysAway, 'name']).map(({ id, name, startDate, endDate }) => ({
@@ -44,5 +44,5 @@ export function ProjectPickerSheet({ date, isRequired, ...pickerProps }: Project
     })),
   ].filter(({ id }) => id !== null || !isRequired);
 
-  return <PickerSheet {...pickerProps} title={t('receipts.fields.project')} options={options} />;
+  return <PickerSheet {...pickerProps} title={t('common.project')} options={options} />;
 }

@@ -35,11 +35,18 @@ export function getWeekEndDate(date: string): string {
   return addDays(getWeekStartDate(date), DAYS_PER_WEEK - 1);
 }
 
+/** An ISO week belongs to the year of its Thursday. */
+export function getIsoWeekYear(date: string): string {
+  return getThursdayOfWeek(date).slice(0, 4);
+}
+
 export function getIsoWeekNumber(date: string): number {
-  // An ISO week belongs to the year of its Thursday.
-  const thursday = addDays(getWeekStartDate(date), 3);
-  const dayOfYearIndex = countDaysBetween(`${thursday.slice(0, 4)}-01-01`, thursday);
+  const dayOfYearIndex = countDaysBetween(`${getIsoWeekYear(date)}-01-01`, getThursdayOfWeek(date));
   return Math.floor(dayOfYearIndex / DAYS_PER_WEEK) + 1;
+}
+
+function getThursdayOfWeek(date: string): string {
+  return addDays(getWeekStartDate(date), 3);
 }
 
 export function getMonth(date: string): string {

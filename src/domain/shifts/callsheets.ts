@@ -53,6 +53,18 @@ export function listCallTimes(
     );
 }
 
+/** Returns the times of `userId` in order, or an empty string when there are none. */
+export function formatCallTimesOfUser(
+  callTimes: Readonly<Callsheet['callTimes']>,
+  userId: string,
+): string {
+  return callTimes
+    .filter((callTime) => callTime.userId === userId)
+    .map(({ time }) => time)
+    .sort()
+    .join(', ');
+}
+
 interface CallsheetLabels {
   title: string;
   subtitle: string;

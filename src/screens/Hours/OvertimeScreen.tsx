@@ -13,14 +13,12 @@ import { ListRow } from '@/components/ListRow';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
-import { addDays } from '@/domain/dates';
+import { getIsoWeekYear } from '@/domain/dates';
 import { listContracts, listOvertimeWeeks, type OvertimeWeek } from '@/domain/hours/totals';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useSession, useUser } from '@/hooks/useSession';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
-
-const THURSDAY_INDEX = 3;
 
 export function OvertimeScreen() {
   const { t } = useTranslation();
@@ -30,7 +28,7 @@ export function OvertimeScreen() {
   const weeks = useMemo(() => listOvertimeWeeks(entries, listContracts(user)), [entries, user]);
   const sections = useMemo(() => {
     const items = weeks.map((week) => ({ ...week, id: week.weekStartDate }));
-    return Object.entries(groupBy(items, getIsoWeekYear))
+    return Object.entries(groupBy(items, (week) => getIsoWeekYear(week.weekStartDate)))
       .map(([year, yearItems]) => ({ key: year, title: year, items: yearItems }))
       .sort((first, second) => Number(second.key) - Number(first.key));
   }, [weeks]);
@@ -56,10 +54,6 @@ export function OvertimeScreen() {
       />
     </Screen>
   );
-}
-
-function getIsoWeekYear({ weekStartDate }: OvertimeWeek): string {
-  return addDays(weekStartDate, THURSDAY_INDEX).slice(0, 4);
 }
 
 function renderWeek(week: OvertimeWeek): ReactNode {

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotFoundState } from '@/components/NotFoundState';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { toLocalDate } from '@/domain/dates';
 import type { EntryFormSource } from '@/domain/hours/entryForm';
 import { useDocument } from '@/hooks/useDocument';
@@ -17,7 +15,7 @@ import { EntryEditor } from './components/EntryEditor';
 export function TimeEntryFormScreen({ route }: ScreenProps<'TimeEntryForm'>) {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { refresh, userId } = useSession();
+  const { userId } = useSession();
   const { entryId = null, shiftId = null, date } = route.params ?? {};
   const { document: entry, status: entryStatus } = useDocument('timeEntries', entryId);
   const { document: shift, status: shiftStatus } = useDocument('shifts', shiftId);
@@ -32,11 +30,5 @@ export function TimeEntryFormScreen({ route }: ScreenProps<'TimeEntryForm'>) {
   }
 
   if (source !== null) return <EntryEditor title={title} source={source} />;
-  return (
-    <Screen title={title}>
-      <QueryState status={status} onRetry={refresh}>
-        <NotFoundState />
-      </QueryState>
-    </Screen>
-  );
+  return <MissingDocumentScreen title={title} status={status} />;
 }

@@ -59,7 +59,7 @@ export function renderTimesheetHtml(
   const totalLabel = t('hours.timesheet.total');
 
   function getProjectName(projectId: string | null): string {
-    if (projectId === null) return t('hours.noProject');
+    if (projectId === null) return t('common.noProject');
     return projectsById.get(projectId)?.name ?? t('common.unknownProject');
   }
 
@@ -81,7 +81,7 @@ export function renderTimesheetHtml(
     [
       t('hours.form.date'),
       t('hours.timesheet.time'),
-      t('hours.form.project'),
+      t('common.project'),
       t('hours.timesheet.break'),
       t('hours.form.worked'),
     ],
@@ -89,7 +89,7 @@ export function renderTimesheetHtml(
   );
   const entriesByProject = groupBy(entries, ({ projectId }) => projectId ?? '');
   const projectTable = renderTable(
-    [t('hours.form.project'), t('hours.form.worked'), t('hours.timesheet.decimalHours')],
+    [t('common.project'), t('hours.form.worked'), t('hours.timesheet.decimalHours')],
     [
       ...Object.entries(entriesByProject).map(([projectId, projectEntries]) =>
         listTotalCells(getProjectName(projectId || null), calculateTotalMinutes(projectEntries)),

@@ -14,9 +14,9 @@ import { toLocalDate } from '@/domain/dates';
 import { isUnread } from '@/domain/notifications/unread';
 import type { UserNotification } from '@/domain/schemas/notification';
 import { useMarkRead } from '@/hooks/useMarkRead';
-import { useNow } from '@/hooks/useNow';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { NotificationRow } from './components/NotificationRow';
@@ -28,7 +28,7 @@ export function NotificationsScreen() {
   const { documents, status } = useSessionQuery('notifications');
   const markRead = useMarkRead();
   const runWrite = useLocalWrite();
-  const today = toLocalDate(useNow());
+  const today = useToday();
   const unread = documents.filter(isUnread);
 
   const sections = useMemo(() => {
@@ -60,7 +60,7 @@ export function NotificationsScreen() {
         renderItem={renderNotification}
         onRefresh={refresh}
         empty={
-          <QueryState status={status} onRetry={() => void refresh()}>
+          <QueryState status={status} onRetry={refresh}>
             <EmptyState
               icon={Bell}
               title={t('notifications.emptyTitle')}

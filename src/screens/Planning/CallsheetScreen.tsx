@@ -5,8 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
-import { NotFoundState } from '@/components/NotFoundState';
-import { QueryState } from '@/components/QueryState';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useLinkActions } from '@/components/useLinkActions';
@@ -24,16 +23,15 @@ import { useCallsheetDetails } from './hooks/useCallsheetDetails';
 
 export function CallsheetScreen({ route }: ScreenProps<'Callsheet'>) {
   const { t } = useTranslation();
-  const { refresh } = useSession();
   const { document: callsheet, status } = useDocument('callsheets', route.params.callsheetId);
   if (callsheet !== null) return <LoadedCallsheetScreen callsheet={callsheet} />;
 
   return (
-    <Screen title={t('planning.callsheet.title')}>
-      <QueryState status={status} onRetry={refresh}>
-        <NotFoundState title={t('planning.callsheet.notFoundTitle')} />
-      </QueryState>
-    </Screen>
+    <MissingDocumentScreen
+      title={t('planning.callsheet.title')}
+      status={status}
+      notFoundTitle={t('planning.callsheet.notFoundTitle')}
+    />
   );
 }
 

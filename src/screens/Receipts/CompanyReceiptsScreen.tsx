@@ -1,20 +1,19 @@
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
+import { PlannerOfflineBanner } from '@/components/PlannerOfflineBanner';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { filterReceipts, type ReceiptFilter } from '@/domain/receipts/receiptLists';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useQuery } from '@/hooks/useQuery';
-import { useIsOnline, useSession } from '@/hooks/useSession';
+import { useSession } from '@/hooks/useSession';
 import { useFormatters } from '@/i18n/useFormatters';
 import { plannerQueries } from '@/sync/queries';
 
@@ -32,7 +31,6 @@ export function CompanyReceiptsScreen() {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { startDate, refresh } = useSession();
-  const isOnline = useIsOnline();
   const { markProcessed } = useMarkProcessed();
   const [shownStatus, setShownStatus] = useState<'submitted' | 'processed'>('submitted');
   const [filter, setFilter] = useState(NO_FILTER);
@@ -74,7 +72,7 @@ export function CompanyReceiptsScreen() {
             value={shownStatus}
             onChange={setShownStatus}
           />
-          <CompanyReceiptFilters receipts={documents} filter={filter} onChange={setFilter} />
+          <CompanyReceiptFilters filter={filter} onChange={setFilter} />
         </>
       }
     >
@@ -83,19 +81,15 @@ export function CompanyReceiptsScreen() {
         renderItem={renderItem}
         onRefresh={refresh}
         header={
-          receipts.length > 0 && (
-            <>
-              {!isOnline && !showsProcessed && (
-                <Banner tone="warning" icon={CloudOff} message={t('receipts.company.offline')} />
-              )}
-              <TotalCard
-                label={labelByStatus[shownStatus]}
-                icon={ReceiptText}
-                tone={showsProcessed ? 'success' : 'primary'}
-                receipts={receipts}
-              />
-            </>
-          )
+          <>
+            {status === 'ready' && <PlannerOfflineBanner />}
+            <TotalCard
+              label={labelByStatus[shownStatus]}
+              icon={ReceiptText}
+              tone={showsProcessed ? 'success' : 'primary'}
+              receipts={receipts}
+            />
+          </>
         }
         empty={
           <QueryState status={status} onRetry={refresh}>

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { Screen } from '@/components/Screen';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useDocument } from '@/hooks/useDocument';
@@ -14,7 +15,6 @@ import { useIsPlanner, useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/navigation';
 
 import { MarkProcessedSheet } from './components/MarkProcessedSheet';
-import { MissingReceiptScreen } from './components/MissingReceiptScreen';
 import { PdfCard } from './components/PdfCard';
 import { ReceiptFactsCard } from './components/ReceiptFactsCard';
 import { ReceiptSummaryCard } from './components/ReceiptSummaryCard';
@@ -29,7 +29,9 @@ export function ReceiptDetailScreen({ route, navigation }: ScreenProps<'ReceiptD
   const { document: receipt, status } = useDocument('receipts', receiptId);
   const { isRunning, markProcessed } = useMarkProcessed();
   const [receiptToProcess, setReceiptToProcess] = useState<Receipt | null>(null);
-  if (receipt === null) return <MissingReceiptScreen status={status} />;
+  if (receipt === null) {
+    return <MissingDocumentScreen title={t('receipts.detail.title')} status={status} />;
+  }
 
   const isOwn = receipt.userId === userId;
   const isProcessed = receipt.status === 'processed';

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useDocument } from '@/hooks/useDocument';
 import { useSession } from '@/hooks/useSession';
@@ -8,7 +10,6 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { DraftForm } from './components/DraftForm';
 import { EditForm } from './components/EditForm';
-import { MissingReceiptScreen } from './components/MissingReceiptScreen';
 
 export function ReceiptFormScreen({ route }: ScreenProps<'ReceiptForm'>) {
   const { receiptId } = route.params;
@@ -18,6 +19,7 @@ export function ReceiptFormScreen({ route }: ScreenProps<'ReceiptForm'>) {
 
 /** The form owns its input, so it gets the draft or the receipt as it was when the screen opened. */
 function ReceiptFormLoader({ receiptId }: { receiptId: string }) {
+  const { t } = useTranslation();
   const { receiptDrafts } = useSession();
   const [draft] = useState(() => getDraft(receiptDrafts.store, receiptId));
   const { document: receipt, status } = useDocument('receipts', draft ? null : receiptId);
@@ -25,6 +27,8 @@ function ReceiptFormLoader({ receiptId }: { receiptId: string }) {
   if (base === null && receipt !== null) setBase(receipt);
 
   if (draft) return <DraftForm draft={draft} />;
-  if (base === null) return <MissingReceiptScreen status={status} />;
+  if (base === null) {
+    return <MissingDocumentScreen title={t('receipts.detail.title')} status={status} />;
+  }
   return <EditForm base={base} isProcessed={receipt?.status === 'processed'} />;
 }

@@ -23,10 +23,10 @@ const LINE_BUILDERS: {
     [
       formatters.formatDate(entry.date),
       entry.end === null
-        ? t('sync.values.runningSince', { time: formatters.formatTime(entry.start) })
+        ? t('hours.timer.clockedIn', { time: formatters.formatTime(entry.start) })
         : formatters.formatTimeRange(entry.start, entry.end),
       entry.breakMinutes > 0 &&
-        t('sync.values.break', { duration: formatters.formatDuration(entry.breakMinutes) }),
+        t('hours.breakDuration', { duration: formatters.formatDuration(entry.breakMinutes) }),
     ],
     [getName('projects', entry.projectId), entry.note],
     [
@@ -61,7 +61,11 @@ const LINE_BUILDERS: {
       formatters.formatEuros(convertEurosToCents(receipt.total)),
       formatters.formatDate(receipt.date),
     ],
-    [t(`sync.values.${receipt.paidWith}`), getName('projects', receipt.projectId), receipt.note],
+    [
+      t(`receipts.paidWith.${receipt.paidWith}`),
+      getName('projects', receipt.projectId),
+      receipt.note,
+    ],
   ],
   damageReports: (report, { t, getName }) => [
     [

@@ -22,6 +22,8 @@ export const common = {
   nextWeek: 'Next week',
   hourUnit: 'h',
   minuteUnit: 'm',
+  project: 'Project',
+  noProject: 'No project',
   unknownProject: 'Unknown project',
   unknownPerson: 'Unknown colleague',
   openSettings: 'Open Settings',

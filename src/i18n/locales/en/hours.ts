@@ -1,8 +1,7 @@
 export const hours = {
   addEntry: 'Add entry',
   entries: 'Entries',
-  noProject: 'No project',
-  breakDuration: '{{duration}} break',
+  breakDuration: '{{duration}}\u00A0break',
   flagged: 'Flagged by your planner',
   reviewed: 'Reviewed',
   balance: {
@@ -55,7 +54,6 @@ export const hours = {
     end: 'End',
     endsNextDay: 'Ends next day',
     breakMinutes: 'Break (minutes)',
-    project: 'Project',
     note: 'Note',
     worked: 'Worked',
     saved: 'Entry saved',

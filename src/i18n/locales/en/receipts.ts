@@ -1,7 +1,6 @@
 export const receipts = {
   add: 'Add receipt',
   scan: 'Scan a receipt',
-  noProject: 'No project',
   paymentMethod: 'Payment method',
   paidWith: { company_card: 'Company card', own_money: 'Own money' },
   status: { draft: 'Draft', submitted: 'Submitted', processed: 'Processed' },
@@ -16,7 +15,6 @@ export const receipts = {
     netAtRate: 'Excl. VAT {{rate}}%',
     vatAtRate: 'VAT {{rate}}%',
     nonVatAmount: 'Amount without VAT',
-    project: 'Project',
     note: 'Note',
   },
   list: {
@@ -112,8 +110,6 @@ export const receipts = {
     title: 'Company receipts',
     status: 'Status',
     toProcess: 'To process',
-    person: 'Person',
-    everyone: 'Everyone',
     anyMethod: 'Any payment',
     clearFilters: 'Clear filters',
     noMatches: 'No receipts match',
@@ -123,7 +119,6 @@ export const receipts = {
       processed: { title: 'No processed receipts', message: 'None is dated {{date}} or later.' },
     },
     processedSince: 'Showing receipts dated {{date}} or later',
-    offline: 'You’re offline. Marking a receipt processed needs a connection.',
     markProcessed: 'Mark processed',
     confirmTitle: 'Mark as processed?',
     confirmMessage: 'The receipt of {{amount}} from {{supplier}} can then no longer be changed.',

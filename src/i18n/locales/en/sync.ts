@@ -45,8 +45,6 @@ export const sync = {
     taskRefused: 'This task was removed or is no longer yours.',
   },
   values: {
-    runningSince: 'Clocked in at {{time}}',
-    break: '{{duration}} break',
     deleted: 'Deleted',
     reviewed: 'Reviewed',
     flagged: 'Flagged',
@@ -57,8 +55,6 @@ export const sync = {
     declined: 'Declined',
     done: 'Done',
     open: 'Open',
-    company_card: 'Company card',
-    own_money: 'Own money',
     low: 'Low severity',
     medium: 'Medium severity',
     high: 'High severity',

@@ -25,6 +25,8 @@ export const common: Translation<typeof english> = {
   nextWeek: 'Volgende week',
   hourUnit: 'u',
   minuteUnit: 'm',
+  project: 'Project',
+  noProject: 'Geen project',
   unknownProject: 'Onbekend project',
   unknownPerson: 'Onbekende collega',
   openSettings: 'Open Instellingen',

@@ -4,8 +4,7 @@ import type { hours as english } from '../en/hours';
 export const hours: Translation<typeof english> = {
   addEntry: 'Toevoegen',
   entries: 'Gewerkt',
-  noProject: 'Geen project',
-  breakDuration: '{{duration}} pauze',
+  breakDuration: '{{duration}}\u00A0pauze',
   flagged: 'Gemarkeerd door je planner',
   reviewed: 'Bekeken',
   balance: {
@@ -44,7 +43,7 @@ export const hours: Translation<typeof english> = {
   },
   shiftsWithoutHours: {
     title: 'Diensten zonder uren',
-    add: 'Uren voor deze dienst toevoegen',
+    add: 'Vul je uren in',
   },
   deletion: {
     action: 'Uren verwijderen',
@@ -59,7 +58,6 @@ export const hours: Translation<typeof english> = {
     end: 'Einde',
     endsNextDay: 'Eindigt de volgende dag',
     breakMinutes: 'Pauze (minuten)',
-    project: 'Project',
     note: 'Notitie',
     worked: 'Gewerkt',
     saved: 'Uren opgeslagen',
@@ -68,12 +66,12 @@ export const hours: Translation<typeof english> = {
     reviewHint: 'Als je een wijziging opslaat, vervalt deze markering.',
     overlapTitle: 'Overlapt met andere uren',
     longWarning: 'Dit is meer dan 16 uur. Controleer de tijden.',
-    offerNextDay: 'Het eindigt de volgende dag',
+    offerNextDay: 'Het was na middernacht',
     errors: {
-      startRequired: 'Kies een begintijd.',
-      endRequired: 'Kies een eindtijd.',
+      startRequired: 'Kies een tijd.',
+      endRequired: 'Kies een tijd.',
       endBeforeStart: 'Het einde moet na het begin liggen.',
-      tooLong: 'Je kunt maximaal 24 uur achter elkaar schrijven.',
+      tooLong: 'Dit mag hooguit 24 uur duren.',
       startInFuture: 'Een lopende timer kan niet in de toekomst beginnen.',
       skippedTime: 'Deze tijd bestaat niet: die nacht gaat de klok vooruit.',
       breakInvalid: 'Vul hele minuten in, bijvoorbeeld 30.',
@@ -92,7 +90,7 @@ export const hours: Translation<typeof english> = {
   },
   timesheet: {
     action: 'Urenstaat delen',
-    actionHint: 'Je uren van een maand als pdf',
+    actionHint: 'Eén maand als pdf',
     previousMonth: 'Vorige maand',
     nextMonth: 'Volgende maand',
     share: 'Pdf delen',

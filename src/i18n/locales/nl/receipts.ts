@@ -4,7 +4,6 @@ import type { receipts as english } from '../en/receipts';
 export const receipts: Translation<typeof english> = {
   add: 'Bon toevoegen',
   scan: 'Bon scannen',
-  noProject: 'Geen project',
   paymentMethod: 'Betaalwijze',
   paidWith: { company_card: 'Zakelijke pas', own_money: 'Eigen geld' },
   status: { draft: 'Concept', submitted: 'Ingediend', processed: 'Verwerkt' },
@@ -19,7 +18,6 @@ export const receipts: Translation<typeof english> = {
     netAtRate: 'Excl. btw {{rate}}%',
     vatAtRate: 'Btw {{rate}}%',
     nonVatAmount: 'Bedrag zonder btw',
-    project: 'Project',
     note: 'Notitie',
   },
   list: {
@@ -117,8 +115,6 @@ export const receipts: Translation<typeof english> = {
     title: 'Alle bonnen',
     status: 'Status',
     toProcess: 'Te verwerken',
-    person: 'Persoon',
-    everyone: 'Iedereen',
     anyMethod: 'Elke betaalwijze',
     clearFilters: 'Filters wissen',
     noMatches: 'Geen bonnen gevonden',
@@ -131,7 +127,6 @@ export const receipts: Translation<typeof english> = {
       },
     },
     processedSince: 'Je ziet bonnen van {{date}} of later',
-    offline: 'Je bent offline. Voor het verwerken van een bon is verbinding nodig.',
     markProcessed: 'Markeer als verwerkt',
     confirmTitle: 'Markeren als verwerkt?',
     confirmMessage: 'De bon van {{amount}} van {{supplier}} kan daarna niet meer worden gewijzigd.',

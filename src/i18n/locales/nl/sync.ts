@@ -51,8 +51,6 @@ export const sync: Translation<typeof english> = {
     taskRefused: 'Deze taak is verwijderd of is niet meer van jou.',
   },
   values: {
-    runningSince: 'Ingeklokt om {{time}}',
-    break: '{{duration}} pauze',
     deleted: 'Verwijderd',
     reviewed: 'Gecontroleerd',
     flagged: 'Gemarkeerd',
@@ -63,8 +61,6 @@ export const sync: Translation<typeof english> = {
     declined: 'Afgewezen',
     done: 'Klaar',
     open: 'Open',
-    company_card: 'Bedrijfspas',
-    own_money: 'Eigen geld',
     low: 'Lichte schade',
     medium: 'Matige schade',
     high: 'Ernstige schade',

@@ -19,7 +19,7 @@ export function ProjectField({ projectId, date, onChange }: ProjectFieldProps) {
   return (
     <>
       <SelectField
-        label={t('hours.form.project')}
+        label={t('common.project')}
         valueText={projectName}
         onPress={() => setIsOpen(true)}
       />

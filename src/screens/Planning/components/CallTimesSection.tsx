@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import { Section } from '@/components/Section';
 import { Text } from '@/components/Text';
-import type { CallTime } from '@/domain/shifts/callsheets';
+import { formatCallTimesOfUser, type CallTime } from '@/domain/shifts/callsheets';
 import { useSession } from '@/hooks/useSession';
 
 export function CallTimesSection({ callTimes }: { callTimes: readonly CallTime[] }) {
@@ -15,10 +15,7 @@ export function CallTimesSection({ callTimes }: { callTimes: readonly CallTime[]
   if (callTimes.length === 0) return null;
 
   // In a long list the user's own row can be far down.
-  const ownTime = callTimes
-    .filter(({ userId }) => userId === ownUserId)
-    .map(({ time }) => time)
-    .join(', ');
+  const ownTime = formatCallTimesOfUser(callTimes, ownUserId);
 
   return (
     <Section

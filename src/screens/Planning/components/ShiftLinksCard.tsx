@@ -7,6 +7,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import type { Shift } from '@/domain/schemas/shift';
+import { formatCallTimesOfUser } from '@/domain/shifts/callsheets';
 import { getToneForId } from '@/theme/getToneForId';
 
 import { useShiftCallsheet } from '../hooks/useShiftCallsheet';
@@ -25,11 +26,8 @@ export function ShiftLinksCard({ shift, isOwn }: { shift: Shift; isOwn: boolean 
 
   function describeCallsheet(): string {
     if (callsheet === null) return t(MISSING_CALLSHEET_KEYS[status]);
-    const ownTimes = callsheet.callTimes
-      .filter(({ userId }) => isOwn && userId === shift.userId)
-      .map(({ time }) => time);
-    if (ownTimes.length === 0) return t('planning.shift.callsheetContents');
-    return t('planning.yourCallTime', { time: ownTimes.sort().join(', ') });
+    const time = isOwn && formatCallTimesOfUser(callsheet.callTimes, shift.userId);
+    return time ? t('planning.yourCallTime', { time }) : t('planning.shift.callsheetContents');
   }
 
   return (

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Shift } from '@/domain/schemas/shift';
-import { useDocument } from '@/hooks/useDocument';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
@@ -19,9 +18,8 @@ interface ShiftSummaryProps {
 }
 
 export function ShiftSummary({ shift, now, caption, children }: ShiftSummaryProps) {
-  const { t } = useTranslation();
   const { formatTime, formatDayOffset } = useFormatters();
-  const project = useDocument('projects', shift.projectId).document;
+  const projectName = useProjectName(shift.projectId);
   const dayOffset = formatDayOffset(shift.start, shift.end);
 
   return (
@@ -39,7 +37,7 @@ export function ShiftSummary({ shift, now, caption, children }: ShiftSummaryProp
         )}
       </Text>
       <Text variant="rowTitle" style={styles.projectName}>
-        {project?.name ?? t('common.unknownProject')}
+        {projectName}
       </Text>
       <View style={styles.lines}>{children}</View>
     </View>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Callsheet } from '@/domain/schemas/callsheet';
 import { findShiftCallsheet, listCallTimes, type CallTime } from '@/domain/shifts/callsheets';
 import { useDocument } from '@/hooks/useDocument';
+import { useProjectName } from '@/hooks/useProjectName';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useFormatters } from '@/i18n/useFormatters';
 import { indexDocuments } from '@/store/documentSelectors';
@@ -17,6 +18,7 @@ export function useCallsheetDetails(callsheet: Callsheet): CallsheetDetails {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const project = useDocument('projects', callsheet.projectId).document;
+  const projectName = useProjectName(callsheet.projectId);
   const profilesById = indexDocuments(useSessionQuery('profiles').documents);
   // A callsheet has no location of its own.
   const ownShift = useSessionQuery('shifts').documents.find(
@@ -24,7 +26,7 @@ export function useCallsheetDetails(callsheet: Callsheet): CallsheetDetails {
   );
 
   return {
-    title: project?.name ?? t('common.unknownProject'),
+    title: projectName,
     subtitle: [formatDate(callsheet.date, 'long'), ownShift?.locationName]
       .filter(Boolean)
       .join(' · '),

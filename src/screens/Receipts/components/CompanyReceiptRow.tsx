@@ -12,9 +12,9 @@ import { SwipeableRow } from '@/components/SwipeableRow';
 import { convertEurosToCents } from '@/domain/money';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useIsPending } from '@/hooks/useMutations';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useFormatters } from '@/i18n/useFormatters';
 
-import { usePersonName } from '../hooks/usePersonName';
 import { PAYMENT_METHOD_ICONS } from '../paymentMethods';
 import { RowAmount } from './RowAmount';
 

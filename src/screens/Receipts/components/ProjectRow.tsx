@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
-import { useDocument } from '@/hooks/useDocument';
+import { useProjectName } from '@/hooks/useProjectName';
 import { getToneForId } from '@/theme/getToneForId';
 
 interface ProjectRowProps {
@@ -14,12 +14,12 @@ interface ProjectRowProps {
 
 export function ProjectRow({ projectId, subtitle, onPress }: ProjectRowProps) {
   const { t } = useTranslation();
-  const { document: project } = useDocument('projects', projectId);
+  const projectName = useProjectName(projectId);
 
   return (
     <ListRow
-      title={project?.name ?? t(projectId ? 'common.unknownProject' : 'receipts.noProject')}
-      subtitle={subtitle ?? t('receipts.fields.project')}
+      title={projectName}
+      subtitle={subtitle ?? t('common.project')}
       leading={<IconSquare icon={Folder} tone={projectId ? getToneForId(projectId) : 'neutral'} />}
       onPress={onPress}
     />

@@ -7,9 +7,9 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import type { Receipt } from '@/domain/schemas/receipt';
+import { usePersonName } from '@/hooks/usePersonName';
 import { typography } from '@/theme/tokens';
 
-import { usePersonName } from '../hooks/usePersonName';
 import { PAYMENT_METHOD_ICONS } from '../paymentMethods';
 import { ProjectRow } from './ProjectRow';
 

@@ -8,10 +8,9 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/FormScreen';
 import { RowCard } from '@/components/RowCard';
-import { toLocalDate } from '@/domain/dates';
 import type { ReceiptFields, ReceiptValues } from '@/domain/receipts/receiptDraft';
 import { createReceiptFormSchema } from '@/domain/receipts/receiptForm';
-import { useNow } from '@/hooks/useNow';
+import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/tokens';
 
 import { useShiftProjectId } from '../hooks/useShiftProjectId';
@@ -49,7 +48,7 @@ export function ReceiptForm({
   ...screenProps
 }: ReceiptFormProps) {
   const { t } = useTranslation();
-  const today = toLocalDate(useNow());
+  const today = useToday();
   const { control, formState, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(createReceiptFormSchema(today, (error) => t(`receipts.errors.${error}`))),
     defaultValues: initialValues,

@@ -5,10 +5,10 @@ import { Avatar } from '@/components/Avatar';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
-import { getWeekStartDate, toLocalDate } from '@/domain/dates';
+import { getWeekStartDate } from '@/domain/dates';
 import { getContractHoursPerWeek } from '@/domain/hours/totals';
-import { useNow } from '@/hooks/useNow';
 import { useUser } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 import { typography } from '@/theme/tokens';
 
@@ -16,7 +16,7 @@ export function AccountCard() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const user = useUser();
-  const hoursPerWeek = getContractHoursPerWeek(user, getWeekStartDate(toLocalDate(useNow())));
+  const hoursPerWeek = getContractHoursPerWeek(user, getWeekStartDate(useToday()));
 
   return (
     <RowCard>

@@ -23,7 +23,7 @@ test.each([
   [
     'timeEntries',
     createTimeEntry({ breakMinutes: 30, projectId: 'gala' }),
-    'Mon 11 Jan · 09:00 – 17:00 · 30m break\nWinter Gala',
+    'Mon 11 Jan · 09:00 – 17:00 · 30m\u00A0break\nWinter Gala',
   ],
   ['timeEntries', createTimeEntry({ running: true }), 'Mon 11 Jan · Clocked in at 09:00'],
   ['timeEntries', createTimeEntry({ deleted: true }), 'Mon 11 Jan · 09:00 – 17:00\nDeleted'],

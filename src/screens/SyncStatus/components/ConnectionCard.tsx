@@ -10,10 +10,9 @@ import { Divider } from '@/components/Divider';
 import { IconSquare } from '@/components/IconSquare';
 import { Text } from '@/components/Text';
 import { useSyncSummary } from '@/components/useSyncSummary';
-import { toLocalDate } from '@/domain/dates';
-import { useNow } from '@/hooks/useNow';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
+import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
@@ -24,7 +23,7 @@ export function ConnectionCard() {
   const session = useSession();
   const { isConnected, isServerReachable, lastSyncedAt } = useStore(session.store);
   const { text, icon, tone } = useSyncSummary();
-  const today = toLocalDate(useNow());
+  const today = useToday();
   const [isSyncing, setIsSyncing] = useState(false);
   const serverStatus = isServerReachable ? 'online' : 'unreachable';
 

@@ -25,10 +25,9 @@ export function useTaskSections(filter: TaskFilter): TaskSections {
   const { userId } = useSession();
   const { documents: tasks, status } = useSessionQuery('tasks');
   const pendingMutations = useMutations('pending');
-  const projects = useProjectsById(
+  const { projectsById } = useProjectsById(
     tasks.filter(({ assigneeId }) => assigneeId === userId || assigneeId === null),
   );
-  const { projectsById } = projects;
 
   const content = useMemo(() => {
     const getProject = (projectId: string): Project | undefined => projectsById.get(projectId);
@@ -50,5 +49,10 @@ export function useTaskSections(filter: TaskFilter): TaskSections {
   }, [tasks, pendingMutations, projectsById, filter, userId, t]);
 
   const projectStatus = useSessionQuery('projects').status;
-  return { ...content, status: combineStatuses(status, projectStatus) };
+  return {
+    ...content,
+    // Without this wait, a first sync would briefly show tasks under an unknown project.
+    sections: projectStatus === 'loading' ? [] : content.sections,
+    status: combineStatuses(status, projectStatus),
+  };
 }
