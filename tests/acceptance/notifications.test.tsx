@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { addDays, toDatetime, toLocalDate } from '@/domain/dates';
-import { getShiftLink } from '@/domain/links';
+import { getNotificationLink, getShiftLink } from '@/domain/links';
 
 import { readDocument, seedDocument, seedDocuments, seedUser } from '../support/admin';
 import { openLink, renderApp, renderSignedInApp, signIn } from '../support/app';
@@ -92,6 +92,38 @@ describe('a tap that launches the app', () => {
     await screen.findByText('Stagehand · Gashouder');
     expect(screen.queryByText('Bring gloves')).not.toBeOnTheScreen();
   });
+});
+
+describe('a tap on a decision', () => {
+  it.each(['leaveRequests', 'availability'] as const)(
+    'stores the read mark of a request in %s',
+    async (collection) => {
+      const user = await seedUser();
+      const payload = {
+        collection,
+        requestId: 'request-1',
+        from: SHIFT_DATE,
+        to: SHIFT_DATE,
+        decision: 'accepted',
+        comment: null,
+      } as const;
+      const notification = await seedDocument(
+        'notifications',
+        createNotification({
+          userId: user.id,
+          createdAt: Date.now(),
+          kind: 'requestDecided',
+          payload,
+        }),
+      );
+      const device = await renderSignedInApp(user);
+      const link = getNotificationLink(notification);
+      await act(async () => device.push.emitTap({ title: '', body: '', link, userId: user.id }));
+      await waitUntil(async () =>
+        expect((await readDocument('notifications', notification.id)).readAt).not.toBeNull(),
+      );
+    },
+  );
 });
 
 describe('the notification list', () => {

@@ -6,16 +6,30 @@ export function isUnread(notification: UserNotification): boolean {
   return notification.readAt === null;
 }
 
+export function isAboutShift({ kind, payload }: UserNotification, shiftId: string): boolean {
+  return kind !== 'requestDecided' && payload.shiftId === shiftId;
+}
+
+export function isLeaveDecision({ kind, payload }: UserNotification): boolean {
+  return kind === 'requestDecided' && payload.collection === 'leaveRequests';
+}
+
+export function isAvailabilityDecision(
+  { kind, payload }: UserNotification,
+  date: string | undefined,
+): boolean {
+  return (
+    kind === 'requestDecided' && payload.collection === 'availability' && payload.from === date
+  );
+}
+
 /** Lists the unread notifications about `shiftId`, oldest first. */
 export function listUnreadOfShift(
   notifications: readonly UserNotification[],
   shiftId: string,
 ): UserNotification[] {
   const unread = notifications.filter(
-    (notification) =>
-      isUnread(notification) &&
-      notification.kind !== 'requestDecided' &&
-      notification.payload.shiftId === shiftId,
+    (notification) => isUnread(notification) && isAboutShift(notification, shiftId),
   );
   return sortBy(unread, ['createdAt']);
 }

@@ -13,7 +13,9 @@ import { Screen } from '@/components/Screen';
 import { showSuccessToast } from '@/components/toasts';
 import { useLocalWrite } from '@/components/useLocalWrite';
 import { partitionLeaveRequests } from '@/domain/leave/leaveRequests';
+import { isLeaveDecision } from '@/domain/notifications/unread';
 import type { LeaveRequest } from '@/domain/schemas/request';
+import { useMarkReadOnFocus } from '@/hooks/useMarkReadOnFocus';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
@@ -30,6 +32,7 @@ export function LeaveRequestsScreen({ navigation }: ScreenProps<'LeaveRequests'>
   const runWrite = useLocalWrite();
   const today = useToday();
   const { documents, status } = useSessionQuery('leaveRequests');
+  useMarkReadOnFocus(isLeaveDecision);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   // The confirmation closes when a planner decides in the meantime.
   const selectedRequest = documents.find(

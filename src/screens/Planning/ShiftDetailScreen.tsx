@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { ClockButton } from '@/components/ClockButton';
 import { IconButton } from '@/components/IconButton';
-import { NotFoundState } from '@/components/NotFoundState';
-import { QueryState } from '@/components/QueryState';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { Screen } from '@/components/Screen';
+import { isAboutShift } from '@/domain/notifications/unread';
 import { canClockShift } from '@/domain/shifts/upcomingShifts';
 import { useDocument } from '@/hooks/useDocument';
-import { useMarkShiftSeen } from '@/hooks/useMarkShiftSeen';
+import { useMarkReadOnFocus } from '@/hooks/useMarkReadOnFocus';
 import { useNow } from '@/hooks/useNow';
 import { useIsPlanner, useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/navigation';
@@ -25,18 +25,16 @@ export function ShiftDetailScreen({ route, navigation }: ScreenProps<'ShiftDetai
   const isPlanner = useIsPlanner();
   const { document: shift, status } = useDocument('shifts', shiftId);
   const now = useNow();
-  useMarkShiftSeen(shiftId);
+  useMarkReadOnFocus((notification) => isAboutShift(notification, shiftId));
 
   if (shift === null) {
     return (
-      <Screen title={t('planning.shift.title')}>
-        <QueryState status={status} onRetry={refresh}>
-          <NotFoundState
-            title={t('planning.shift.notFoundTitle')}
-            message={t('planning.shift.notFoundMessage')}
-          />
-        </QueryState>
-      </Screen>
+      <MissingDocumentScreen
+        title={t('planning.shift.title')}
+        status={status}
+        notFoundTitle={t('planning.shift.notFoundTitle')}
+        notFoundMessage={t('planning.shift.notFoundMessage')}
+      />
     );
   }
 

@@ -1,14 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 
-import { listUnreadOfShift } from '@/domain/notifications/unread';
+import { isUnread } from '@/domain/notifications/unread';
+import type { UserNotification } from '@/domain/schemas/notification';
 
 import { useMarkRead } from './useMarkRead';
 import { useSessionQuery } from './useQuery';
 import { useServices } from './useServices';
 
-/** Marks the notifications about `shiftId` as read while the calling screen has focus. */
-export function useMarkShiftSeen(shiftId: string): void {
+/** Marks each notification that passes `isShown` as read while the calling screen has focus. */
+export function useMarkReadOnFocus(isShown: (notification: UserNotification) => boolean): void {
   const { documents } = useSessionQuery('notifications');
   const { reportError } = useServices();
   const markRead = useMarkRead();
@@ -18,10 +19,13 @@ export function useMarkShiftSeen(shiftId: string): void {
 
   useEffect(() => {
     if (!isFocused) return;
-    const unread = listUnreadOfShift(documents, shiftId).filter(
-      ({ id }) => !attemptedIds.current.has(id),
+    const unread = documents.filter(
+      (notification) =>
+        isUnread(notification) &&
+        isShown(notification) &&
+        !attemptedIds.current.has(notification.id),
     );
     for (const { id } of unread) attemptedIds.current.add(id);
     markRead(unread).catch(reportError);
-  }, [documents, shiftId, isFocused, markRead, reportError]);
+  }, [documents, isShown, isFocused, markRead, reportError]);
 }
