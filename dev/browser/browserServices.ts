@@ -11,9 +11,9 @@ import type { FakeConnectivity } from '../fakes/fakeConnectivity';
 import { createFakeServices } from '../fakes/fakeServices';
 import { createSamplePush } from '../fakes/samplePush';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { BrowserPdfViewer } from './BrowserPdfViewer';
 import { createCameraPreview } from './cameraPreview';
 import { canvasImages } from './canvasImages';
+import { createPdfViewer } from './pdfViewer';
 import { loadPersistentFiles } from './persistentFiles';
 import type { PreviewControls } from './previewWindow';
 
@@ -68,7 +68,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     links: openWebLinks(fakes.links),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
     camera: { ...fakes.camera, Preview: createCameraPreview(fakes.camera) },
-    documents: { ...fakes.documents, PdfViewer: BrowserPdfViewer },
+    documents: { ...fakes.documents, PdfViewer: createPdfViewer(fakes.documents) },
     reportError(error) {
       fakes.reportError(error);
       console.warn('The app reported an error:', error);

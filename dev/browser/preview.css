@@ -51,3 +51,8 @@ body {
 .phone textarea {
   outline: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. The thumb precedes the input. */
+.phone div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -1,3 +1,4 @@
+import { relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const link = 'showday://hours';
@@ -54,6 +55,14 @@ export const scenarios: Scenario[] = [
     async steps(context) {
       await openFlaggedEntry(context);
       await context.tap(context.t('common.delete'));
+    },
+  },
+  { name: 'first-load', steps: ({ page }) => relaunchWithoutCache(page, link) },
+  {
+    name: 'long-names',
+    async steps({ page, scrollToEnd }) {
+      await relaunchWithLongNames(page, link);
+      await scrollToEnd();
     },
   },
 ];

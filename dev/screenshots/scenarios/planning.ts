@@ -1,5 +1,6 @@
-import { getShiftLink } from '@/domain/links';
+import { getShiftLink, PLANNING_LINK } from '@/domain/links';
 
+import { relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const TODAY_SHIFT_LINK = getShiftLink('gala-sam-today');
@@ -30,6 +31,24 @@ export const scenarios: Scenario[] = [
     async steps({ tap, scrollToEnd, t }) {
       await tap(t('planning.callsheet.title'));
       await scrollToEnd();
+    },
+  },
+  { name: 'first-load', steps: ({ page }) => relaunchWithoutCache(page, PLANNING_LINK) },
+  { name: 'long-names', steps: ({ page }) => relaunchWithLongNames(page, PLANNING_LINK) },
+  {
+    name: 'callsheet-long-names',
+    steps: ({ page }) => relaunchWithLongNames(page, 'showday://callsheets/gala-show'),
+  },
+  {
+    name: 'crash',
+    // The next screen reads the clock in its first render.
+    async steps({ page, tap, t }) {
+      await page.evaluate(() => {
+        window.showday.clock.now = () => {
+          throw new Error('The clock cannot be read');
+        };
+      });
+      await tap(t('common.tabs.hours'));
     },
   },
 ];

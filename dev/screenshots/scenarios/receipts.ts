@@ -2,10 +2,15 @@ import type { Scenario, ScenarioContext } from '../scenario';
 
 const LIST = { link: 'showday://receipts' };
 const OFFLINE_LIST = { ...LIST, isOffline: true };
+const DETAIL = { link: 'showday://receipts/sam-lunch' };
 const COMPANY = { user: 'noor', link: 'showday://planner/receipts' } as const;
 
 async function scanReceipt({ tap, t }: ScenarioContext): Promise<void> {
   await tap(t('receipts.add'));
+}
+
+async function openPdf({ tap, t }: ScenarioContext): Promise<void> {
+  await tap(t('receipts.pdf.view'));
 }
 
 export const scenarios: Scenario[] = [
@@ -86,26 +91,42 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'form-edit',
-    link: 'showday://receipts/sam-lunch',
+    ...DETAIL,
     async steps({ tap, scrollToEnd, t }) {
       await tap(t('receipts.detail.edit'));
       await scrollToEnd();
     },
   },
-  { name: 'detail', link: 'showday://receipts/sam-lunch' },
+  { name: 'detail', ...DETAIL },
   { name: 'detail-processed', link: 'showday://receipts/sam-lamps' },
   { name: 'detail-missing', link: 'showday://receipts/unknown' },
+  { name: 'pdf', ...DETAIL, steps: openPdf },
+  { name: 'pdf-offline', ...DETAIL, isOffline: true, steps: openPdf },
   {
-    name: 'pdf',
-    link: 'showday://receipts/sam-lunch',
-    steps: ({ tap, t }) => tap(t('receipts.pdf.view')),
+    name: 'pdf-load-error',
+    ...DETAIL,
+    async steps(context) {
+      await context.page.route(/downloadMedia/, (route) =>
+        route.fulfill({ status: 404, json: { error: { status: 'NOT_FOUND' } } }),
+      );
+      await openPdf(context);
+    },
+  },
+  {
+    name: 'pdf-unreadable',
+    ...DETAIL,
+    async steps(context) {
+      await openPdf(context);
+      await context.page.getByTitle('PDF', { exact: true }).waitFor();
+      await context.page.evaluate(() => window.showday.documents.openViewer?.onError());
+    },
   },
   { name: 'company', ...COMPANY },
   { name: 'company-offline', ...COMPANY, isOffline: true },
   {
     name: 'company-person',
     ...COMPANY,
-    steps: ({ tap, t }) => tap(t('receipts.company.everyone')),
+    steps: ({ tap, t }) => tap(t('review.everyone')),
   },
   {
     name: 'company-processed',

@@ -4,6 +4,7 @@ import type { Mutation } from '@/domain/sync/mutation';
 import { getQueueKeyPrefix, PREFERENCES_KEY } from '@/repositories/storageKeys';
 
 import { openLinkOnPage } from '../previewPage';
+import { relaunchApp, relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const SETTINGS_LINK = 'showday://settings';
@@ -17,8 +18,7 @@ async function relaunchWithRecords(
   await page.evaluate((entries) => {
     for (const [key, value] of entries) localStorage.setItem(key, JSON.stringify(value));
   }, records);
-  await page.reload();
-  await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+  await relaunchApp(page);
 }
 
 function relaunchLocked(context: ScenarioContext): Promise<void> {
@@ -161,4 +161,5 @@ export const scenarios: Scenario[] = [
       await context.tap(context.t('sync.discard.action'));
     },
   },
+  { name: 'long-names', steps: ({ page }) => relaunchWithLongNames(page, SETTINGS_LINK) },
 ];

@@ -1,3 +1,4 @@
+import { relaunchWithLongNames } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://tasks';
@@ -12,4 +13,5 @@ export const scenarios: Scenario[] = [
     steps: ({ page }) => page.getByRole('checkbox').first().click(),
   },
   { name: 'empty', user: 'yara', link },
+  { name: 'long-names', steps: ({ page }) => relaunchWithLongNames(page, link) },
 ];

@@ -1,0 +1,48 @@
+import type { Page } from 'playwright-core';
+
+import { CACHE_KEY_PREFIX } from '@/repositories/storageKeys';
+
+import { openLinkOnPage } from './previewPage';
+import { waitUntilSettled } from './scenarioContext';
+
+const FIRESTORE_URL_PATTERN = /google\.firestore|\/databases\//;
+
+const LONG_TEXTS_BY_DEMO_TEXT = {
+  'Sam de Vries': 'Maximiliaan-Alexander van Oldenbarneveldt tot Westerflier',
+  'Harbour Lights Gala': 'International Harbour Lights Charity Gala and Awards Ceremony',
+  'Lighting technician': 'Senior lighting technician and follow spot operator',
+};
+
+export async function relaunchApp(page: Page): Promise<void> {
+  await page.reload();
+  await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+}
+
+/** Firestore's requests get no response, so the app shows only what is in its storage. */
+async function relaunchWithoutServer(page: Page, link: string): Promise<void> {
+  await page.route(FIRESTORE_URL_PATTERN, () => undefined);
+  await relaunchApp(page);
+  await openLinkOnPage(page, link);
+}
+
+export async function relaunchWithoutCache(page: Page, link: string): Promise<void> {
+  await page.addInitScript((prefix) => {
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith(prefix)) localStorage.removeItem(key);
+    }
+  }, CACHE_KEY_PREFIX);
+  await relaunchWithoutServer(page, link);
+}
+
+/** Lengthens the stored names of the default user, their role and their current project. */
+export async function relaunchWithLongNames(page: Page, link: string): Promise<void> {
+  await page.addInitScript((replacements) => {
+    for (const [demoText, longText] of replacements) {
+      for (const [key, value] of Object.entries<string>(localStorage)) {
+        localStorage.setItem(key, value.replaceAll(`"${demoText}"`, `"${longText}"`));
+      }
+    }
+  }, Object.entries(LONG_TEXTS_BY_DEMO_TEXT));
+  await relaunchWithoutServer(page, link);
+  await waitUntilSettled(page);
+}
