@@ -16,7 +16,7 @@ export const MAX_DOCUMENTS_PER_CALL = 400;
 
 const documentVersionsSchema = z.array(documentVersionSchema).min(1).max(MAX_DOCUMENTS_PER_CALL);
 
-export const shiftInputSchema = documentVersionSchema
+const shiftInputSchema = documentVersionSchema
   .extend({
     projectId: documentIdSchema,
     userId: documentIdSchema,

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
+import { MAX_DOCUMENTS_PER_CALL } from '../api/callables';
 import { addDays } from '../dates';
 import type { Availability } from '../schemas/request';
 import { hasSameDetails } from './availabilityForm';
@@ -9,12 +10,15 @@ export interface AvailabilityPeriod extends DateRange {
   days: [Availability, ...Availability[]];
 }
 
-/** Joins one user's consecutive days with the same details and decision, in chronological order. */
+/**
+ * Joins one user's consecutive days with the same details and decision, in chronological order.
+ * A planner decides a period in one call, which limits its length.
+ */
 export function listAvailabilityPeriods(days: readonly Availability[]): AvailabilityPeriod[] {
   const periods: AvailabilityPeriod[] = [];
   for (const day of sortBy(days, ['date'])) {
     const period = periods.at(-1);
-    if (period && isNextDayOfPeriod(day, period)) {
+    if (period && period.days.length < MAX_DOCUMENTS_PER_CALL && isNextDayOfPeriod(day, period)) {
       period.to = day.date;
       period.days.push(day);
     } else {

@@ -14,10 +14,7 @@ const HOURS_PER_DAY = 24;
 const WORKDAYS_PER_WEEK = 5;
 const HOURS_FORMAT = /^(?:\d{1,4}(?:[.,]\d{0,2})?|[.,]\d{1,2})$/;
 
-export function getLeaveRangeProblem({
-  from,
-  to,
-}: DateRange): 'endBeforeStart' | 'tooManyDays' | null {
+function getLeaveRangeProblem({ from, to }: DateRange): 'endBeforeStart' | 'tooManyDays' | null {
   if (to < from) return 'endBeforeStart';
   return countDays({ from, to }) > MAX_LEAVE_DAY_COUNT ? 'tooManyDays' : null;
 }

@@ -1,20 +1,17 @@
-import { selectShiftsInRange } from '../availability/plannedShifts';
-import { addDays, toDatetime } from '../dates';
-import type { Availability } from '../schemas/request';
+import { sortBy } from 'es-toolkit/array';
+
+import { findAbsenceWarnings, listAbsences } from '../schedule/absences';
 import type { Shift } from '../schemas/shift';
 import type { PendingRequest } from './pendingRequests';
 
-function isWithinAvailableTimes(shift: Shift, { date, from, to }: Availability): boolean {
-  if (from === null || to === null) return false;
-  const endDate = to > from ? date : addDays(date, 1);
-  return shift.start >= toDatetime(date, from) && shift.end <= toDatetime(endDate, to);
-}
-
-/** Returns those of the requester's `shifts` that they could not work if the request is accepted. */
+/** Returns those of the requester's `shifts` that the schedule warns of for `request`, ordered by start. */
 export function listCollidingShifts(request: PendingRequest, shifts: readonly Shift[]): Shift[] {
-  const shiftsInRange = selectShiftsInRange(shifts, request);
-  if (request.collection === 'leaveRequests') return shiftsInRange;
-  const days = request.documents;
-  if (days[0].kind === 'available') return [];
-  return shiftsInRange.filter((shift) => !days.some((day) => isWithinAvailableTimes(shift, day)));
+  const absences =
+    request.collection === 'availability'
+      ? listAbsences(request.documents, [])
+      : listAbsences([], request.documents);
+  return sortBy(
+    shifts.filter((shift) => findAbsenceWarnings(shift, absences).length > 0),
+    ['start'],
+  );
 }

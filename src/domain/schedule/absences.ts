@@ -27,6 +27,7 @@ function toAvailabilityAbsence({ userId, date, kind, from, to }: Availability): 
   if (kind === 'unavailable' || from === null || to === null) {
     return { ...day, warning: { kind: 'unavailable' }, workablePeriod: null };
   }
+  // A `to` before `from` is on the next day.
   const end = toDatetime(to > from ? date : addDays(date, 1), to);
   return {
     ...day,
@@ -59,7 +60,7 @@ export function findAbsenceWarnings(
 ): AbsenceWarning[] {
   const overlapping = absences.filter((absence) => start < absence.end && end > absence.start);
   // Hours that a person offers past midnight take precedence over the next day's availability.
-  const isOffered = overlapping.some((absence) => isWorkable(absence, start, end));
+  const isOffered = absences.some((absence) => isWorkable(absence, start, end));
   const warnings = new Map<AbsenceWarning['kind'], AbsenceWarning>();
   for (const absence of overlapping) {
     const { kind } = absence.warning;

@@ -25,7 +25,8 @@ interface ProjectGroup {
 export function filterShifts(shifts: readonly Shift[], filter: ScheduleFilter): Shift[] {
   return shifts.filter(
     ({ projectId, userId }) =>
-      projectId === (filter.projectId ?? projectId) && userId === (filter.userId ?? userId),
+      (filter.projectId === null || projectId === filter.projectId) &&
+      (filter.userId === null || userId === filter.userId),
   );
 }
 

@@ -3,7 +3,8 @@ import {
   createLeaveRequest,
   createShift,
 } from '../../../../tests/support/builders';
-import { toDatetime } from '../../dates';
+import { MAX_DOCUMENTS_PER_CALL } from '../../api/callables';
+import { addDays, listDates, toDatetime } from '../../dates';
 import { listCollidingShifts } from '../collisions';
 import { listPendingRequests } from '../pendingRequests';
 
@@ -27,6 +28,15 @@ describe('listPendingRequests', () => {
     ['a gap', createDays(['2027-01-13'])],
   ])('starts a new request for %s', (_description, otherDays) => {
     expect(listPendingRequests([...createDays(['2027-01-11']), ...otherDays], [])).toHaveLength(2);
+  });
+
+  it('splits a period that has more days than one call can decide', () => {
+    const days = createDays(listDates('2027-01-11', addDays('2027-01-11', MAX_DOCUMENTS_PER_CALL)));
+
+    expect(listPendingRequests(days, []).map(({ documents }) => documents.length)).toEqual([
+      MAX_DOCUMENTS_PER_CALL,
+      1,
+    ]);
   });
 
   it('orders leave and availability by their first day', () => {
@@ -57,6 +67,7 @@ describe('listCollidingShifts', () => {
     [0, { kind: 'available' }],
     [1, { kind: 'partial', from: '17:00', to: '23:00' }],
     [0, { kind: 'partial', from: '17:00', to: '03:00' }],
+    [0, { kind: 'partial', date: '2027-01-12', from: '00:00', to: '08:00' }],
   ])('finds %i collisions with %j', (count, overrides) => {
     expect(countCollisions(overrides)).toBe(count);
   });

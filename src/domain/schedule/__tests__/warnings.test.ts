@@ -133,6 +133,14 @@ describe('absence', () => {
     expect(listWarnings(OVERNIGHT, { availability })).toEqual([[]]);
   });
 
+  it('allows a shift after midnight within the available hours of the previous day', () => {
+    const availability = [
+      createAvailability({ kind: 'partial', from: '20:00', to: '06:00' }),
+      createAvailability({ date: '2027-01-12' }),
+    ];
+    expect(listWarnings([['12T01:00', '12T05:00']], { availability })).toEqual([[]]);
+  });
+
   it("allows an overnight shift that ends within the next day's available hours", () => {
     const availability = [
       createAvailability({ date: '2027-01-12', kind: 'partial', from: '00:00', to: '08:00' }),
