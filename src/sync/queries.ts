@@ -7,7 +7,6 @@ import {
   getMonth,
   getMonthEndDate,
   getMonthStartDate,
-  getWeekEndDate,
   toDatetime,
   toLocalDate,
 } from '@/domain/dates';
@@ -143,10 +142,10 @@ export const plannerQueries = {
       'shifts',
       ...ids.map((id) => [['id', '==', id] as const]),
     ),
-  /** Includes the next Monday, into which a shift can run. */
+  /** Includes a day on each side, because shifts and available hours run past midnight. */
   availabilityInWeek: (weekStartDate: string): Query<'availability'> =>
     defineQuery(`companyAvailability:${weekStartDate}`, 'availability', [
-      ...isInDates(weekStartDate, addDays(weekStartDate, DAYS_PER_WEEK)),
+      ...isInDates(addDays(weekStartDate, -1), addDays(weekStartDate, DAYS_PER_WEEK)),
     ]),
   leaveInWeek: (weekStartDate: string): Query<'leaveRequests'> =>
     defineQuery(`companyLeave:${weekStartDate}`, 'leaveRequests', [
@@ -155,9 +154,10 @@ export const plannerQueries = {
     ]),
   leaveOfUser: (userId: string): Query<'leaveRequests'> =>
     defineQuery(`userLeave:${userId}`, 'leaveRequests', [['userId', '==', userId]]),
+  /** Includes a day on each side, because a shift's entry can start across midnight. */
   timeEntriesInWeek: (weekStartDate: string): Query<'timeEntries'> =>
     defineQuery(`companyTimeEntries:${weekStartDate}`, 'timeEntries', [
-      ...isInDates(weekStartDate, getWeekEndDate(weekStartDate)),
+      ...isInDates(addDays(weekStartDate, -1), addDays(weekStartDate, DAYS_PER_WEEK)),
     ]),
   pendingAvailability: (): Query<'availability'> =>
     defineQuery('pendingAvailability', 'availability', [['status', '==', 'pending']]),

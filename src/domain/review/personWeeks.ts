@@ -1,9 +1,9 @@
-import { groupBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { groupBy, sortBy } from 'es-toolkit/array';
 
-import { addDays, DAYS_PER_WEEK, MINUTE_MS, toDatetime } from '../dates';
+import { addDays, DAYS_PER_WEEK, getWeekStartDate, toDatetime } from '../dates';
 import { listShiftsWithoutHours } from '../hours/overlap';
 import { calculateTotalMinutes, getContractHoursPerWeek, MINUTES_PER_HOUR } from '../hours/totals';
+import { calculatePlannedMinutes } from '../schedule/scheduleDays';
 import type { Shift } from '../schemas/shift';
 import type { TimeEntry } from '../schemas/timeEntry';
 import type { User } from '../schemas/user';
@@ -20,10 +20,10 @@ export interface PersonWeek {
   contractMinutes: number;
 }
 
-export interface CompanyWeek {
+interface CompanyWeek {
   weekStartDate: string;
   users: readonly User[];
-  /** The entries dated in the week. */
+  /** May include entries dated outside the week. */
   entries: readonly TimeEntry[];
   /** May include shifts that start outside the week. */
   shifts: readonly Shift[];
@@ -46,18 +46,17 @@ export function listPersonWeeks(
   );
 
   const personWeeks = users.map((user): PersonWeek => {
-    const userEntries = (entriesByUserId[user.id] ?? []).sort(
-      (first, second) => first.start - second.start,
-    );
+    const userEntries = sortBy(entriesByUserId[user.id] ?? [], ['start']);
+    const weekEntries = userEntries.filter(({ date }) => getWeekStartDate(date) === weekStartDate);
     const userShifts = shiftsByUserId[user.id] ?? [];
     const contractHours = user.active ? getContractHoursPerWeek(user, weekStartDate) : 0;
     return {
       id: user.id,
       name: user.name,
-      entries: userEntries,
+      entries: weekEntries,
       shiftsWithoutHours: listShiftsWithoutHours(userShifts, userEntries, now),
-      workedMinutes: calculateTotalMinutes(userEntries),
-      plannedMinutes: Math.round(sumBy(userShifts, ({ start, end }) => end - start) / MINUTE_MS),
+      workedMinutes: calculateTotalMinutes(weekEntries),
+      plannedMinutes: calculatePlannedMinutes(userShifts),
       contractMinutes: Math.round(contractHours * MINUTES_PER_HOUR),
     };
   });

@@ -51,6 +51,23 @@ it('lists a shift whose only entry was deleted as without hours', () => {
   expect(personWeek.shiftsWithoutHours).toEqual(shifts);
 });
 
+describe('a Monday shift from 00:00 with a clock-in on Sunday', () => {
+  const times = createTimes('2027-01-11', '00:00', '06:00');
+  const start = toDatetime('2027-01-10', '23:50');
+  const personWeek = getPersonWeek({
+    shifts: [createShift(times)],
+    entries: [createTimeEntry({ ...times, start, date: '2027-01-10' })],
+  });
+
+  it('is not listed as without hours', () => {
+    expect(personWeek.shiftsWithoutHours).toEqual([]);
+  });
+
+  it('adds no worked minutes to the week', () => {
+    expect(personWeek.workedMinutes).toBe(0);
+  });
+});
+
 it('leaves out a deactivated user without hours or shifts', () => {
   expect(getPersonWeek({ users: [{ ...user, active: false }] })).toBeUndefined();
 });

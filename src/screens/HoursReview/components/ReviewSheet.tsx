@@ -37,7 +37,8 @@ export function ReviewSheet({ entry, onClose }: ReviewSheetProps) {
       return setError('comment', { message: t('review.commentRequired') });
     }
     // The comment of a flag does not carry over to the review that settles it.
-    const keepsComment = reviewStatus === 'flagged' || formState.isDirty;
+    const isSettlingFlag = entry.reviewStatus === 'flagged' && reviewStatus !== 'flagged';
+    const keepsComment = !isSettlingFlag || formState.isDirty;
     const failure = await reviewEntries([entry], reviewStatus, keepsComment ? comment : undefined);
     if (failure === null || isDocumentOutdated(failure)) onClose();
   }
