@@ -24,10 +24,11 @@ describe('selectDate', () => {
     );
   });
 
-  it.each([
-    ['2027-01-11', TODAY],
-    [TODAY, '2027-01-11'],
-  ])('does not extend %s with %s, because one is a past date', (first, second) => {
-    expect(selectDate(createDayRange(first), second, TODAY)).toEqual(createDayRange(second));
+  it('replaces a past date instead of extending it', () => {
+    expect(selectDate(createDayRange('2027-01-11'), TODAY, TODAY)).toEqual(createDayRange(TODAY));
+  });
+
+  it('keeps an editable selection after a tap on a past date', () => {
+    expect(selectDate(createDayRange(TODAY), '2027-01-11', TODAY)).toEqual(createDayRange(TODAY));
   });
 });
