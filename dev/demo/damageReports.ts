@@ -9,6 +9,7 @@ interface ReportPlan extends Pick<DamageReport, 'id' | 'description' | 'severity
   userId: DemoUserId;
   subject: { itemId: string } | { vehicleId: string };
   day: number;
+  time: string;
   resolvedDay?: number;
   /** The photo is `photos/<id>.jpg`. */
   hasPhoto?: boolean;
@@ -20,6 +21,7 @@ const REPORT_PLANS: ReportPlan[] = [
     userId: 'sam',
     subject: { itemId: getItemId('LX-1001') },
     day: -1,
+    time: '16:10',
     severity: 'high',
     hasPhoto: true,
     description:
@@ -30,6 +32,7 @@ const REPORT_PLANS: ReportPlan[] = [
     userId: 'thijs',
     subject: { itemId: getItemId('AU-2010') },
     day: -4,
+    time: '11:35',
     severity: 'low',
     hasPhoto: true,
     description: 'The flight case is dented and one latch is loose. The console works.',
@@ -39,6 +42,7 @@ const REPORT_PLANS: ReportPlan[] = [
     userId: 'joris',
     subject: { vehicleId: 'box-truck' },
     day: -2,
+    time: '08:20',
     severity: 'medium',
     description: 'The tail lift stops halfway when it carries more than about 500 kg.',
   },
@@ -47,6 +51,7 @@ const REPORT_PLANS: ReportPlan[] = [
     userId: 'daan',
     subject: { vehicleId: 'van-1' },
     day: -14,
+    time: '18:55',
     resolvedDay: -12,
     severity: 'high',
     hasPhoto: true,
@@ -55,7 +60,7 @@ const REPORT_PLANS: ReportPlan[] = [
 ];
 
 export function createDamageReports({ getDatetime, version }: DemoCalendar): DamageReport[] {
-  return REPORT_PLANS.map(({ subject, day, resolvedDay, hasPhoto, ...report }) => ({
+  return REPORT_PLANS.map(({ subject, day, time, resolvedDay, hasPhoto, ...report }) => ({
     ...report,
     itemId: null,
     vehicleId: null,
@@ -68,7 +73,7 @@ export function createDamageReports({ getDatetime, version }: DemoCalendar): Dam
           extension: 'jpg',
         })
       : null,
-    createdAt: getDatetime(day, '16:10'),
+    createdAt: getDatetime(day, time),
     resolvedAt: resolvedDay === undefined ? null : getDatetime(resolvedDay, '10:00'),
     ...version,
   }));

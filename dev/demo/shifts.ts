@@ -18,7 +18,7 @@ type Call = [
 ];
 
 const PLANNED_CALLS: Call[] = [
-  ['gala', -2, '08:00', '17:00', ['sam', 'daan', 'thijs', 'joris'], 'Load-in and rigging.'],
+  ['gala', -2, '08:00', '15:30', ['sam', 'daan', 'thijs', 'joris'], 'Load-in and rigging.'],
   [
     'gala',
     -1,
@@ -36,8 +36,8 @@ const PLANNED_CALLS: Call[] = [
     ['sam', 'mila', 'kwame'],
     'Show night. Wear black. Doors open at 18:30, and dinner is served in the crew room at 17:30.',
   ],
-  // Mila and Kwame have only 7 hours of rest before this call.
-  ['gala', 1, '08:00', '14:00', ['mila', 'kwame', 'thijs'], 'Load-out of sound and staging.'],
+  // Mila and Kwame have only 8 hours of rest before this call.
+  ['gala', 1, '09:00', '14:00', ['mila', 'kwame', 'thijs'], 'Load-out of sound and staging.'],
   [
     'gala',
     1,
