@@ -31,7 +31,7 @@ export function DamageReportRow({ report, subjectName }: DamageReportRowProps) {
   return (
     <ListRow
       title={subjectName ?? reporterName}
-      subtitle={subjectName === undefined ? createdAtText : `${reporterName} · ${createdAtText}`}
+      subtitle={subjectName === undefined ? createdAtText : `${createdAtText} · ${reporterName}`}
       leading={
         report.photoPath === null ? (
           <IconThumbnail icon={Wrench} />

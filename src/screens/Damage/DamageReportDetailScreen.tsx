@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/Card';
 import { DamageReportBadges } from '@/components/DamageReportBadges';
-import { NotFoundState } from '@/components/NotFoundState';
-import { QueryState } from '@/components/QueryState';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { Screen } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { useDocument } from '@/hooks/useDocument';
@@ -24,13 +23,7 @@ export function DamageReportDetailScreen({ route }: ScreenProps<'DamageReportDet
   const { document: report, status } = useDocument('damageReports', reportId);
 
   if (report === null) {
-    return (
-      <Screen title={t('damage.detail.damageTitle')}>
-        <QueryState status={status} onRetry={refresh}>
-          <NotFoundState />
-        </QueryState>
-      </Screen>
-    );
+    return <MissingDocumentScreen title={t('damage.detail.damageTitle')} status={status} />;
   }
 
   const canResolve = isPlanner && !isPending && report.resolvedAt === null;

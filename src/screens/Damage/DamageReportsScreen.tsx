@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/CardList';
 import { DamageReportRow } from '@/components/DamageReportRow';
 import { EmptyState } from '@/components/EmptyState';
+import { PlannerOfflineBanner } from '@/components/PlannerOfflineBanner';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -69,6 +70,7 @@ export function DamageReportsScreen() {
         renderItem={renderReport}
         onRefresh={refresh}
         scrollResetKey={filter}
+        header={status === 'ready' && <PlannerOfflineBanner />}
         empty={
           <QueryState status={status} onRetry={refresh}>
             <EmptyState

@@ -61,6 +61,7 @@ export function ProjectsScreen() {
         sections={sections}
         renderItem={renderProject}
         onRefresh={refresh}
+        scrollResetKey={`${scope}/${searchText}`}
         footer={
           status === 'ready' &&
           !(isSearching && older?.status === 'ready') && (

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { NotFoundState } from '@/components/NotFoundState';
-import { QueryState } from '@/components/QueryState';
-import { Screen } from '@/components/Screen';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import {
   getCopyFormValues,
   getEmptyFormValues,
@@ -12,7 +10,6 @@ import {
 } from '@/domain/schedule/shiftForm';
 import type { Shift } from '@/domain/schemas/shift';
 import { useDocument } from '@/hooks/useDocument';
-import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -20,7 +17,6 @@ import { ShiftEditor } from './components/ShiftEditor';
 
 export function ShiftEditorScreen({ route, navigation }: ScreenProps<'ShiftEditor'>) {
   const { t } = useTranslation();
-  const { refresh } = useSession();
   const today = useToday();
   const { shiftId, sourceShiftId, date = today } = route.params ?? {};
   const storedId = shiftId ?? sourceShiftId ?? null;
@@ -41,11 +37,11 @@ export function ShiftEditorScreen({ route, navigation }: ScreenProps<'ShiftEdito
 
   if (storedId !== null && shift === null) {
     return (
-      <Screen title={title}>
-        <QueryState status={status} onRetry={refresh}>
-          <NotFoundState title={t('planning.shift.notFoundTitle')} />
-        </QueryState>
-      </Screen>
+      <MissingDocumentScreen
+        title={title}
+        status={status}
+        notFoundTitle={t('planning.shift.notFoundTitle')}
+      />
     );
   }
 

@@ -3,10 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { NotFoundState } from '@/components/NotFoundState';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { OpenDamageSection } from '@/components/OpenDamageSection';
 import { PendingChangesBanner } from '@/components/PendingChangesBanner';
-import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { getLastReadingKm } from '@/domain/vehicles/odometer';
 import { useDocument } from '@/hooks/useDocument';
@@ -29,13 +28,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleD
   const [openSheet, setOpenSheet] = useState<'reading' | 'correction' | null>(null);
 
   if (vehicle === null) {
-    return (
-      <Screen title={t('vehicles.vehicle')}>
-        <QueryState status={status} onRetry={refresh}>
-          <NotFoundState />
-        </QueryState>
-      </Screen>
-    );
+    return <MissingDocumentScreen title={t('vehicles.vehicle')} status={status} />;
   }
 
   const lastReadingKm = getLastReadingKm(vehicle, logs);

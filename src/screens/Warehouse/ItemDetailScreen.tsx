@@ -6,9 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
-import { NotFoundState } from '@/components/NotFoundState';
+import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { OpenDamageSection } from '@/components/OpenDamageSection';
-import { QueryState } from '@/components/QueryState';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
 import { useDocument } from '@/hooks/useDocument';
@@ -24,13 +23,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   const { document: item, status } = useDocument('items', route.params.itemId);
 
   if (item === null) {
-    return (
-      <Screen title={t('warehouse.item.title')}>
-        <QueryState status={status} onRetry={refresh}>
-          <NotFoundState />
-        </QueryState>
-      </Screen>
-    );
+    return <MissingDocumentScreen title={t('warehouse.item.title')} status={status} />;
   }
 
   return (

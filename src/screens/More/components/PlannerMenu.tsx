@@ -11,7 +11,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import { Section } from '@/components/Section';
-import { usePendingRequestCount } from '@/hooks/usePendingRequestCount';
+import { usePendingRequests } from '@/hooks/usePendingRequests';
 
 const ROWS = [
   { screen: 'Requests', titleKey: 'more.planner.requests', icon: Inbox, tone: 'warning' },
@@ -44,7 +44,7 @@ const ROWS = [
 export function PlannerMenu() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const pendingRequestCount = usePendingRequestCount();
+  const pendingRequestCount = usePendingRequests().requests.length;
 
   return (
     <Section title={t('more.planner.title')}>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/Text';
-import { MINUTES_PER_HOUR } from '@/domain/hours/totals';
 import { calculateRemainingLeaveHours } from '@/domain/leave/balance';
 import type { PendingRequest } from '@/domain/requests/pendingRequests';
 import { useDocument } from '@/hooks/useDocument';
@@ -11,7 +10,7 @@ import { plannerQueries } from '@/sync/queries';
 
 export function RemainingLeave({ request }: { request: PendingRequest }) {
   const { t } = useTranslation();
-  const { formatDuration } = useFormatters();
+  const { formatHours } = useFormatters();
   const { document: user } = useDocument('users', request.userId);
   const leave = useQuery(plannerQueries.leaveOfUser(request.userId));
   if (user === null || leave.status !== 'ready') return null;
@@ -24,8 +23,8 @@ export function RemainingLeave({ request }: { request: PendingRequest }) {
   return (
     <Text variant="caption" color={hoursAfter < 0 ? 'danger' : 'secondary'}>
       {t(isLeave ? 'requests.leaveAfter' : 'requests.leaveLeft', {
-        duration: formatDuration(remainingHours * MINUTES_PER_HOUR),
-        after: formatDuration(hoursAfter * MINUTES_PER_HOUR),
+        duration: formatHours(remainingHours),
+        after: formatHours(hoursAfter),
       })}
     </Text>
   );

@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import { toLocalDate } from '@/domain/dates';
 import type { Shift } from '@/domain/schemas/shift';
-import { useDocument } from '@/hooks/useDocument';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useFormatters } from '@/i18n/useFormatters';
 
 interface ExistingShiftActionsProps {
@@ -28,7 +28,7 @@ export function ExistingShiftActions({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const [isConfirmOpen, setIsConfirmOpen] = useState(false);
-  const name = useDocument('profiles', shift.userId).document?.name ?? t('common.unknownPerson');
+  const name = usePersonName(shift.userId);
 
   return (
     <>

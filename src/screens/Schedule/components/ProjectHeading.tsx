@@ -1,8 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { useDocument } from '@/hooks/useDocument';
+import { useProjectName } from '@/hooks/useProjectName';
 import { getToneForId } from '@/theme/getToneForId';
 import { radius, spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -13,15 +12,14 @@ interface ProjectHeadingProps {
 }
 
 export function ProjectHeading({ projectId, locationName }: ProjectHeadingProps) {
-  const { t } = useTranslation();
   const { color } = useTheme().tones[getToneForId(projectId)];
-  const { document: project } = useDocument('projects', projectId);
+  const projectName = useProjectName(projectId);
 
   return (
     <View style={styles.heading}>
       <View style={[styles.dot, { backgroundColor: color }]} />
       <Text role="heading" variant="rowTitle" style={styles.name}>
-        {project?.name ?? t('common.unknownProject')}
+        {projectName}
       </Text>
       <Text
         variant="caption"

@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { isEqual } from 'es-toolkit/predicate';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import type { ShiftWarning } from '@/domain/schedule/warnings';
 import type { Shift } from '@/domain/schemas/shift';
-import { useDocument } from '@/hooks/useDocument';
+import { usePersonName } from '@/hooks/usePersonName';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { WarningBadges } from './WarningBadges';
@@ -20,10 +19,9 @@ export const ScheduleRow = memo(function ScheduleRow({
   shift: Shift;
   warnings?: ShiftWarning[];
 }) {
-  const { t } = useTranslation();
   const { formatTimeRange } = useFormatters();
   const navigation = useNavigation();
-  const name = useDocument('profiles', shift.userId).document?.name ?? t('common.unknownPerson');
+  const name = usePersonName(shift.userId);
 
   return (
     <ListRow

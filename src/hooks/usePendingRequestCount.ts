@@ -1,5 +1,0 @@
-import { usePendingRequests } from './usePendingRequests';
-
-export function usePendingRequestCount(): number {
-  return usePendingRequests().requests.length;
-}
