@@ -74,6 +74,22 @@ describe('createAccount', () => {
     await expect(createAccount()).rejects.toThrow('Commit failed');
     await expectErrorCode(context.auth.getUserByEmail(NEW_ACCOUNT.email), 'auth/user-not-found');
   });
+
+  it.each(['users', 'profiles'])(
+    'leaves no document in %s when the response of the commit is lost',
+    async (collection) => {
+      const { commit } = WriteBatch.prototype;
+      jest.spyOn(WriteBatch.prototype, 'commit').mockImplementationOnce(async function (
+        this: WriteBatch,
+      ) {
+        await commit.call(this);
+        throw new Error('Response lost');
+      });
+      await expect(createAccount()).rejects.toThrow('Response lost');
+      const query = context.firestore.collection(collection).where('name', '==', NEW_ACCOUNT.name);
+      expect((await query.get()).size).toBe(0);
+    },
+  );
 });
 
 describe('updateAccount', () => {
@@ -113,6 +129,12 @@ describe('updateAccount', () => {
     expect((await context.auth.getUser('crew')).email).toBe('bos@example.com');
   });
 
+  it('changes the sign-in email when the document already has the new one', async () => {
+    await seedDocument('users/crew', { email: 'bos@example.com' });
+    await updateAccount('crew', { email: 'bos@example.com' });
+    expect((await context.auth.getUser('crew')).email).toBe('bos@example.com');
+  });
+
   it("changes nothing when the email is another account's", async () => {
     await createAccount();
     const before = await readDocument('users/crew');
@@ -129,7 +151,11 @@ describe('updateAccount', () => {
     expect((await context.auth.getUser('crew')).disabled).toBe(false);
   });
 
-  it('rejects demoting the last active admin, and restores the email', async () => {
+  it('rejects demoting the last active admin', async () => {
+    await expectErrorCode(updateAccount('admin', { role: 'crew' }), 'failed-precondition');
+  });
+
+  it('restores the sign-in email when the update is rejected', async () => {
     await context.auth.createUser({ uid: 'admin', email: 'admin@example.com' });
     await seedDocument('users/admin', { role: 'admin', email: 'admin@example.com' });
     await expectErrorCode(
@@ -222,6 +248,12 @@ describe('syncAccount', () => {
     const promotion = await writeDocument('users/crew', { role: 'admin' });
     await writeUser({ role: 'crew' });
     await syncAccount(context, promotion);
+    expect((await context.auth.getUser('crew')).customClaims).toEqual({ role: 'crew' });
+  });
+
+  it('sets the role claim when a write corrects an invalid document', async () => {
+    await writeDocument('users/crew', { leaveBalanceHours: undefined });
+    await writeUser({});
     expect((await context.auth.getUser('crew')).customClaims).toEqual({ role: 'crew' });
   });
 

@@ -8,8 +8,18 @@ import { rethrowAuthError } from './authErrors';
 async function createUserDocuments(context: ServerContext, user: User): Promise<void> {
   await context.firestore
     .batch()
-    .create(getDocumentRef(context, 'users', user.id), encodeFields(user))
-    .create(getDocumentRef(context, 'profiles', user.id), encodeFields(profileSchema.parse(user)))
+    .set(getDocumentRef(context, 'users', user.id), encodeFields(user))
+    .set(getDocumentRef(context, 'profiles', user.id), encodeFields(profileSchema.parse(user)))
+    .commit();
+}
+
+async function rollBackAccount(context: ServerContext, userId: string): Promise<void> {
+  await context.auth.deleteUser(userId);
+  // A commit whose response was lost has written the documents.
+  await context.firestore
+    .batch()
+    .delete(getDocumentRef(context, 'users', userId))
+    .delete(getDocumentRef(context, 'profiles', userId))
     .commit();
 }
 
@@ -40,7 +50,7 @@ export async function createAccount(
     });
     return { userId: uid, passwordLink };
   } catch (error) {
-    await auth.deleteUser(uid);
+    await rollBackAccount(context, uid);
     throw error;
   }
 }

@@ -50,7 +50,9 @@ function deriveContracts(user: User, write: DocumentWrite, today: string): Contr
 
 /** Derives the profile, the contracts and the Firebase Auth state from a users document. */
 export async function syncAccount(context: ServerContext, write: DocumentWrite): Promise<void> {
-  if (!hasChangedField(write, SOURCE_FIELDS)) return;
+  // The event of an invalid document derived nothing, so the write that corrects it derives all.
+  const wasValid = userSchema.safeParse({ ...write.before, id: write.id }).success;
+  if (wasValid && !hasChangedField(write, SOURCE_FIELDS)) return;
 
   await context.firestore.runTransaction(async (transaction) => {
     const userSnapshot = await transaction.get(getDocumentRef(context, 'users', write.id));
@@ -62,5 +64,5 @@ export async function syncAccount(context: ServerContext, write: DocumentWrite):
     const contracts = deriveContracts(user, write, getCompanyDate(context));
     if (!hasFieldValues(user, { contracts })) transaction.update(userSnapshot.ref, { contracts });
   });
-  if (hasChangedField(write, AUTH_FIELDS)) await syncAuthUser(context, write.id);
+  if (!wasValid || hasChangedField(write, AUTH_FIELDS)) await syncAuthUser(context, write.id);
 }

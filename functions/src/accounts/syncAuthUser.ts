@@ -5,7 +5,10 @@ import { getDocumentRef, parseSnapshot } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { hasAuthErrorCode } from './authErrors';
 
-async function findAuthUser(context: ServerContext, userId: string): Promise<UserRecord | null> {
+export async function findAuthUser(
+  context: ServerContext,
+  userId: string,
+): Promise<UserRecord | null> {
   try {
     return await context.auth.getUser(userId);
   } catch (error) {

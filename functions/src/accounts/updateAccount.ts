@@ -3,11 +3,10 @@ import { isUndefined } from 'es-toolkit/predicate';
 
 import type { AccountInput } from '../../../src/domain/api/accounts';
 import type { User } from '../../../src/domain/schemas/user';
-import { getDocumentRef, parseRequiredSnapshot } from '../core/documents';
 import { getCompanyDate, type ServerContext } from '../core/serverContext';
 import { rethrowAuthError } from './authErrors';
 import { applyContract } from './contracts';
-import { syncAuthUser } from './syncAuthUser';
+import { findAuthUser, syncAuthUser } from './syncAuthUser';
 import { updateUser } from './updateUser';
 
 type UpdateAccountInput = AccountInput<'updateAccount'>;
@@ -29,24 +28,33 @@ async function setAuthEmail(context: ServerContext, userId: string, email: strin
     .catch((error: unknown) => rethrowAuthError(error, email));
 }
 
+/** Sets the sign-in email. Returns the previous one, or undefined when nothing changed. */
+async function replaceAuthEmail(
+  context: ServerContext,
+  userId: string,
+  email: string,
+): Promise<string | undefined> {
+  // The users document can already have `email`: a platform's write does not reach Firebase Auth.
+  const authUser = await findAuthUser(context, userId);
+  if (authUser === null || authUser.email === email) return undefined;
+  await setAuthEmail(context, userId, email);
+  return authUser.email;
+}
+
 export async function updateAccount(
   context: ServerContext,
   { userId, contract, ...fields }: UpdateAccountInput,
 ): Promise<{ changed: boolean }> {
-  const snapshot = await getDocumentRef(context, 'users', userId).get();
-  const { email: previousEmail } = parseRequiredSnapshot('users', snapshot);
-  const { email = previousEmail } = fields;
-
-  // Firebase Auth decides whether an email is free, so it changes first.
-  if (email !== previousEmail) await setAuthEmail(context, userId, email);
-  const changed = await updateUser(context, userId, (user) => ({
+  // Firebase Auth decides whether an email is available, so it changes first.
+  const previousEmail = fields.email && (await replaceAuthEmail(context, userId, fields.email));
+  const isDocumentChanged = await updateUser(context, userId, (user) => ({
     ...omitBy(fields, isUndefined),
     ...getContractChanges(context, user, contract),
   })).catch(async (error: unknown) => {
-    if (email !== previousEmail) await setAuthEmail(context, userId, previousEmail);
+    if (previousEmail !== undefined) await setAuthEmail(context, userId, previousEmail);
     throw error;
   });
 
   await syncAuthUser(context, userId);
-  return { changed };
+  return { changed: isDocumentChanged || previousEmail !== undefined };
 }

@@ -13,11 +13,21 @@ it('replaces the contract with the same start date', () => {
   expect(applyContract([JANUARY, MARCH], corrected)).toEqual([JANUARY, corrected]);
 });
 
-it('leaves out a contract with the hours already in force', () => {
+it('omits a contract with the hours already in force', () => {
   expect(applyContract([JANUARY], { ...MARCH, hoursPerWeek: 40 })).toEqual([JANUARY]);
 });
 
 it('moves the start date back when the same hours start earlier', () => {
   const earlier = { ...JANUARY, startDate: '2026-06-01' };
   expect(applyContract([JANUARY], earlier)).toEqual([earlier]);
+});
+
+it('replaces an initial 0-hour contract with one that starts earlier', () => {
+  expect(applyContract([{ ...MARCH, hoursPerWeek: 0 }], JANUARY)).toEqual([JANUARY]);
+});
+
+it('keeps a 0-hour contract that ends another one', () => {
+  const ended = { ...MARCH, hoursPerWeek: 0 };
+  const corrected = { ...JANUARY, hoursPerWeek: 36 };
+  expect(applyContract([JANUARY, ended], corrected)).toEqual([corrected, ended]);
 });
