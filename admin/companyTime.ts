@@ -21,15 +21,15 @@ export function createCompanyTime(timeZone: string): CompanyTime {
   if (Number.isNaN(tzOffset(timeZone, new Date()))) {
     throw new AdminError(`"${timeZone}" is not an IANA time zone, such as Europe/Amsterdam.`);
   }
-  const lookUpOffsetMs = (datetime: number): number =>
+  const calculateOffsetMs = (datetime: number): number =>
     tzOffset(timeZone, new Date(datetime)) * MINUTE_MS;
-  // Each look-up formats a date through Intl, so it is done once for each day without a transition.
-  const getDayOffsetMs = memoize((dayIndex: number) => lookUpOffsetMs(dayIndex * DAY_MS));
+  // tzOffset formats a date through Intl, so it runs once for each day without a transition.
+  const getDayOffsetMs = memoize((dayIndex: number) => calculateOffsetMs(dayIndex * DAY_MS));
 
   function getOffsetMs(datetime: number): number {
     const dayIndex = Math.floor(datetime / DAY_MS);
     const offsetMs = getDayOffsetMs(dayIndex);
-    return offsetMs === getDayOffsetMs(dayIndex + 1) ? offsetMs : lookUpOffsetMs(datetime);
+    return offsetMs === getDayOffsetMs(dayIndex + 1) ? offsetMs : calculateOffsetMs(datetime);
   }
 
   function formatDatetime(datetime: number): string {

@@ -4,6 +4,7 @@ import { createAccount } from '../../functions/src/accounts/createAccount';
 import { updateAccount } from '../../functions/src/accounts/updateAccount';
 import { parseInput } from '../../functions/src/core/callable';
 import type { ServerContext } from '../../functions/src/core/serverContext';
+import { waitForAll } from '../../functions/src/core/waitForAll';
 import { ACCOUNT_INPUT_SCHEMAS } from '../../src/domain/api/accounts';
 import type { User } from '../../src/domain/schemas/user';
 import { convertRows, type NumberedRow, ValueError } from '../parsing/problems';
@@ -20,7 +21,7 @@ const CONCURRENT_ACCOUNT_COUNT = 5;
 type UserChange = DocumentChange<UserRow, User>;
 
 /** createAccount refuses such an email too, but only after the earlier rows are written. */
-async function checkEmailsAreFree(
+async function checkEmailsAreAvailable(
   { auth }: ServerContext,
   matches: NumberedRow<UserChange>[],
 ): Promise<void> {
@@ -69,16 +70,6 @@ async function writeAccount(
   return changed ? 'updated' : 'unchanged';
 }
 
-/** Waits for every write, so that a failure interrupts no other account halfway. */
-async function writeAccounts(
-  context: ServerContext,
-  changes: UserChange[],
-): Promise<(keyof ImportCounts)[]> {
-  const writes = changes.map((change) => writeAccount(context, change));
-  await Promise.allSettled(writes);
-  return Promise.all(writes);
-}
-
 export async function planUserImport(
   context: ServerContext,
   rows: NumberedRow<UserRow>[],
@@ -89,7 +80,7 @@ export async function planUserImport(
     getKey: ({ email }: { email: string }) => toLookupKey(email),
   });
   checkAdminRemains(matches, users);
-  await checkEmailsAreFree(context, matches);
+  await checkEmailsAreAvailable(context, matches);
 
   // Administrators go first, so that a new one exists before the last one is demoted.
   const groups = partition(
@@ -102,7 +93,7 @@ export async function planUserImport(
       .flatMap((changes) => chunk(changes, CONCURRENT_ACCOUNT_COUNT))
       .map((changes) => ({
         rowCount: changes.length,
-        write: () => writeAccounts(context, changes),
+        write: () => waitForAll(changes.map((change) => writeAccount(context, change))),
       })),
   };
 }

@@ -64,7 +64,7 @@ function locateColumns(columns: Columns, header: NumberedRow<string[]>): Located
   const absentColumns = allColumns.filter(({ name, index }) => index < 0 && name !== 'id');
   const columnKeys = new Set(Object.keys(columns).map(toColumnKey));
   // An extra column is ignored, unless it can be a misspelling of a column that is absent.
-  const suspectHeadings = header.row.filter(
+  const rejectedHeadings = header.row.filter(
     (heading) => absentColumns.length > 0 && heading && !columnKeys.has(toColumnKey(heading)),
   );
   const absentNames = absentColumns.map(({ name }) => name).join(', ');
@@ -76,7 +76,7 @@ function locateColumns(columns: Columns, header: NumberedRow<string[]>): Located
     ...presentColumns
       .filter(({ name, index }) => headingKeys.lastIndexOf(toColumnKey(name)) !== index)
       .map(({ name }) => ({ column: name, cause: 'the header has this column twice' })),
-    ...suspectHeadings.map((heading) => ({
+    ...rejectedHeadings.map((heading) => ({
       column: quoteValue(heading),
       cause: `unknown column; remove it or rename it to one of ${absentNames}`,
     })),
@@ -92,7 +92,9 @@ function locateColumns(columns: Columns, header: NumberedRow<string[]>): Located
 function checkCellsHaveHeadings(cells: string[], headings: string[], delimiter: string): void {
   // Columns left of the first heading hold row numbers or nothing.
   const firstIndex = headings.findIndex(Boolean);
-  const index = cells.findIndex((cell, at) => at > firstIndex && cell !== '' && !headings[at]);
+  const index = cells.findIndex(
+    (cell, cellIndex) => cellIndex > firstIndex && cell !== '' && !headings[cellIndex],
+  );
   if (index < 0) return;
   throw new ValueError(
     `${quoteValue(cells[index] ?? '')} has no heading; ` +

@@ -3,13 +3,13 @@ import type { ServerContext } from './core/serverContext';
 import { stampUpdatedAt } from './core/stampUpdatedAt';
 import { createTrigger } from './core/trigger';
 import { syncOdometer } from './equipment/syncOdometer';
-import { startProjectCrew, syncProjectCrew } from './shifts/projectCrew';
+import { initializeProjectCrew, syncProjectCrew } from './shifts/projectCrew';
 
 export function createCoreTriggers(context: ServerContext): Record<string, unknown> {
   return {
     syncAccount: createTrigger(context, 'users', syncAccount),
     syncProjectCrew: createTrigger(context, 'shifts', syncProjectCrew),
-    startProjectCrew: createTrigger(context, 'projects', startProjectCrew),
+    initializeProjectCrew: createTrigger(context, 'projects', initializeProjectCrew),
     syncOdometer: createTrigger(context, 'odometerLogs', syncOdometer),
     stampItem: createTrigger(context, 'items', stampUpdatedAt),
     stampTimeEntry: createTrigger(context, 'timeEntries', stampUpdatedAt),

@@ -1,5 +1,5 @@
 import { stampUpdatedAt } from '../../functions/src/core/stampUpdatedAt';
-import { startProjectCrew, syncProjectCrew } from '../../functions/src/shifts/projectCrew';
+import { initializeProjectCrew, syncProjectCrew } from '../../functions/src/shifts/projectCrew';
 import { STORED_VERSION } from '../support/server/storedFields';
 import { setUpServerTest } from './serverHarness';
 
@@ -69,7 +69,7 @@ describe('project crew', () => {
   it('derives the crew of a project that the platform writes without it', async () => {
     await seedDocument('shifts/first');
     await seedDocument('shifts/second');
-    await startProjectCrew(context, await writeDocument('projects/gala', { crew: undefined }));
+    await initializeProjectCrew(context, await writeDocument('projects/gala', { crew: undefined }));
     expect(await readCrew()).toEqual([rigger]);
   });
 });

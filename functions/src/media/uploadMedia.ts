@@ -16,7 +16,7 @@ function calculateDigest(content: Buffer): string {
 }
 
 /**
- * Binds `key` to `content` for good. A Firestore transaction decides between concurrent uploads,
+ * Binds `key` to `content` permanently. A Firestore transaction decides between concurrent uploads,
  * because common WebDAV servers ignore If-None-Match on PUT.
  */
 async function reserveKey(

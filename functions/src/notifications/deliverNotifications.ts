@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import type { UserNotification } from '../../../src/domain/schemas/notification';
 import { getDocumentRef } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
+import { waitForAll } from '../core/waitForAll';
 import type { PushMessage, PushSender } from '../push/pushSender';
 import { readValidDocument } from './documentEvents';
 import { createPushMessage } from './pushMessage';
@@ -13,12 +14,6 @@ type PickContent<Variant> = Variant extends UserNotification
   : never;
 
 export type NotificationContent = PickContent<UserNotification>;
-
-/** Unlike Promise.all, lets the other operations finish before a failure ends the function. */
-async function waitForAll(operations: Promise<void>[]): Promise<void> {
-  await Promise.allSettled(operations);
-  await Promise.all(operations);
-}
 
 /** Creates the document unless an earlier attempt did, and returns the tokens that have its push. */
 function storeNotification(
@@ -96,13 +91,13 @@ async function deliverNotification(
  * Stores each notification once and pushes it once to each of the recipient's devices. Rejects when
  * a push failed; a call with the same `eventId` then completes the remaining work.
  */
-export function deliverNotifications(
+export async function deliverNotifications(
   context: ServerContext,
   sender: PushSender,
   eventId: string,
   contents: NotificationContent[],
 ): Promise<void> {
-  return waitForAll(
+  await waitForAll(
     contents.map((content) =>
       deliverNotification(context, sender, {
         ...content,

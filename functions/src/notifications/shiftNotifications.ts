@@ -42,8 +42,8 @@ async function listChangeNotifications(
 }
 
 /**
- * Lists who must be told what about a write to a shift. The event may be older than the document,
- * so a notification states the current values, and is left out when a later write undid its cause.
+ * Lists the notifications for a write to a shift. The event may be older than the document,
+ * so a notification states the current values, and is omitted when a later write undid its cause.
  */
 export async function listShiftNotifications(
   context: ServerContext,

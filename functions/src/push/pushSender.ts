@@ -10,7 +10,7 @@ export interface PushMessage {
   collapseId: string;
 }
 
-/** `skipped` leaves the token in place: it may be valid, but no gateway is configured for it. */
+/** `skipped` keeps the token: it may be valid, but no gateway is configured for it. */
 export type PushResult = 'sent' | 'invalidToken' | 'skipped';
 
 export interface PushSender {

@@ -78,7 +78,7 @@ export async function syncProjectCrew(context: ServerContext, write: DocumentWri
 }
 
 /** Derives the crew of a project that the platform created or replaced without that field. */
-export async function startProjectCrew(
+export async function initializeProjectCrew(
   context: ServerContext,
   { id, after }: DocumentWrite,
 ): Promise<void> {

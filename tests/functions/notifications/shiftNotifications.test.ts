@@ -77,7 +77,7 @@ describe('notifyShiftChange', () => {
     expect(await listRecipientsAndKinds()).toEqual([['anna', 'shiftCancelled']]);
   });
 
-  it('tells A that a reassigned shift is cancelled and B that it is new', async () => {
+  it('notifies a reassignment as shiftCancelled and shiftCreated', async () => {
     await writeShift(createShiftFields());
 
     await handleEvents(await writeShift({ userId: 'bram' }));
