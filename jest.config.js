@@ -74,11 +74,17 @@ function createEmulatorProject(displayName, options, testPattern) {
     ...options,
     displayName,
     testMatch: [`<rootDir>/tests/${testPattern}`],
+    resolver: `${SUPPORT}/emulatorResolver.js`,
     setupFilesAfterEnv: [...(options.setupFilesAfterEnv ?? []), `${SUPPORT}/setUpEmulators.js`],
   };
 }
 
-const ACCEPTANCE_PATTERN = 'acceptance/**/*.test.tsx';
+function createAcceptanceProject(displayName, preset, testPattern) {
+  return {
+    ...createEmulatorProject(displayName, createPhoneOptions(preset), testPattern),
+    resolver: `${SUPPORT}/acceptanceResolver.js`,
+  };
+}
 
 module.exports = {
   // Jest's default leaves one core idle, which is half of a 2-core machine.
@@ -94,12 +100,8 @@ module.exports = {
     createComponentProject('ios', iosPreset),
     createComponentProject('android', androidPreset),
     createEmulatorProject('emulator', nodeOptions, '{rules,functions,sync,admin}/**/*.test.ts'),
-    createEmulatorProject('acceptance-ios', createPhoneOptions(iosPreset), ACCEPTANCE_PATTERN),
-    createEmulatorProject(
-      'acceptance-android',
-      createPhoneOptions(androidPreset),
-      ACCEPTANCE_PATTERN,
-    ),
+    createAcceptanceProject('acceptance-ios', iosPreset, 'acceptance/*.test.tsx'),
+    createAcceptanceProject('acceptance-android', androidPreset, 'acceptance/*.test.tsx'),
     createEmulatorProject('browser', nodeOptions, 'browser/**/*.test.ts'),
   ],
 };

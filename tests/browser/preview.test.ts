@@ -18,9 +18,10 @@ import {
 } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/waitUntil';
+import { createWebChannelTracker } from '../support/webChannels';
 
-// These tests cover what the acceptance tests replace: Firestore's HTTP transport, which the phones
-// also use, and the real lists, sheets, swipe gestures and toasts.
+// These tests cover what the acceptance tests replace: the bundled app, and the real lists, sheets,
+// swipe gestures and toasts.
 
 jest.setTimeout(120_000);
 
@@ -37,8 +38,11 @@ async function openSignedInApp() {
   const page = await createPhonePage(browser);
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error));
+  const webChannels = createWebChannelTracker(TEST_EMULATORS.ports.firestore);
+  page.on('request', (request) => webChannels.recordRequest(request.url()));
   registerCleanup(async () => {
     await page.close();
+    await webChannels.terminateChannels();
     expect(pageErrors).toEqual([]);
   });
   await page.goto(`${PREVIEW_URL}/?emulators=test`);

@@ -3,6 +3,7 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 import { setTimeout } from 'node:timers';
 
 import { LOOPBACK_HOST, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
+import { createWebChannelTracker } from './webChannels';
 
 /**
  * - `reset`: closes every connection, as in flight mode.
@@ -41,6 +42,7 @@ function containsResponseHeaders(data: Buffer): boolean {
 export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<EmulatorProxy> {
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
+  const webChannels = createWebChannelTracker(targetPorts.firestore);
   let mode: ProxyMode = 'pass';
   let latencyMs = 0;
   let pendingDrop: { requestPattern: RegExp; onDropped(): void } | null = null;
@@ -62,7 +64,9 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     let onDropped: (() => void) | null = null;
 
     client.on('data', (data: Buffer) => {
-      if (mode === 'pass' && pendingDrop?.requestPattern.test(data.toString('latin1'))) {
+      const request = data.toString('latin1');
+      webChannels.recordRequest(request);
+      if (mode === 'pass' && pendingDrop?.requestPattern.test(request)) {
         onDropped = pendingDrop.onDropped;
         pendingDrop = null;
       }
@@ -117,6 +121,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     async close() {
       resetConnections();
       await Promise.all(servers.map((server) => once(server.close(), 'close')));
+      await webChannels.terminateChannels();
     },
   };
 }

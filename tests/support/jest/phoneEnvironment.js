@@ -4,6 +4,15 @@ const ReactNativeEnvironment = require('@react-native/jest-preset/jest/react-nat
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   constructor(config, context) {
     super(config, context);
-    this.global.nodeGlobals = { fetch, URL, URLSearchParams, TextDecoder, structuredClone };
+    this.global.nodeGlobals = {
+      fetch,
+      Headers,
+      Request,
+      ReadableStream,
+      URL,
+      URLSearchParams,
+      TextDecoder,
+      structuredClone,
+    };
   }
 };

@@ -1,19 +1,22 @@
+const XMLHttpRequest = require('xhr2');
+
 const { getEmulatorEnvironment, TEST_EMULATORS } = require('../../../dev/emulators/emulatorSets');
 const { countCleanups, runCleanups } = require('../cleanup');
 const { clearTimers } = require('./clearTimers');
 
 Object.assign(process.env, getEmulatorEnvironment(TEST_EMULATORS));
 
-for (const [name, value] of Object.entries(globalThis.nodeGlobals ?? {})) {
+// Firestore sends the requests of a transaction with XMLHttpRequest.
+for (const [name, value] of Object.entries({ ...globalThis.nodeGlobals, XMLHttpRequest })) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
 // An emulator closes a keep-alive socket while Jest compiles a module, and the next request fails.
 const fetchWithKeepAlive = globalThis.fetch;
-globalThis.fetch = (url, options) => {
-  const headers = new Headers(options?.headers);
+globalThis.fetch = (resource, options) => {
+  const headers = new Headers(options?.headers ?? resource.headers);
   headers.set('connection', 'close');
-  return fetchWithKeepAlive(url, { ...options, headers });
+  return fetchWithKeepAlive(resource, { ...options, headers });
 };
 
 let fileCleanupCount = 0;
