@@ -38,7 +38,7 @@ export function createNotifications(
   const changed = describeShift('summit', 3);
   const previous = { ...changed.shift, start: getDatetime(3, '08:00') };
   const cancelledShift = {
-    ...describeShift('theatre', 13).shift,
+    ...describeShift('tour', 13).shift,
     start: getDatetime(14, '15:00'),
     end: getDatetime(14, '23:00'),
   };
@@ -71,12 +71,12 @@ export function createNotifications(
     {
       ...createEnvelope('shift-created', 20 * HOUR_MS),
       kind: 'shiftCreated',
-      payload: describeShift('launch', 17),
+      payload: describeShift('velora', 17),
     },
     {
       ...createEnvelope('shift-cancelled', 2 * DAY_MS),
       kind: 'shiftCancelled',
-      payload: { shiftId: getShiftId('theatre', USER_ID, 14), shift: cancelledShift },
+      payload: { shiftId: getShiftId('tour', USER_ID, 14), shift: cancelledShift },
     },
     ...decisions,
   ];

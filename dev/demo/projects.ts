@@ -13,6 +13,7 @@ interface ProjectPlan extends Pick<Project, 'name' | 'client' | 'status' | 'area
   quantityByItemCode: Record<string, number>;
 }
 
+// A project's colour derives from its id, and these ids give the current projects different ones.
 const plans = {
   gala: {
     name: 'Harbour Lights Gala',
@@ -82,7 +83,7 @@ const plans = {
       'ST-5010': 40,
     },
   },
-  launch: {
+  velora: {
     name: 'Velora E-bike Launch and Dealer Conference',
     client: 'Velora Fietsen',
     status: 'planned',
@@ -97,8 +98,8 @@ const plans = {
     },
     quantityByItemCode: { 'VI-3002': 2, 'LX-1010': 36, 'ST-5020': 12 },
   },
-  theatre: {
-    name: 'De Storm, theatre run',
+  tour: {
+    name: 'De Storm, theatre tour',
     client: 'Toneelgroep Noordkust',
     status: 'active',
     firstDay: -49,

@@ -40,7 +40,7 @@ const RECEIPT_ROWS: Row[] = [
     'sam',
     -6,
     'Parkeergarage Raaks',
-    { ...OWN_MONEY, projectId: 'theatre', net21: 15.29, vat21: 3.21 },
+    { ...OWN_MONEY, projectId: 'tour', net21: 15.29, vat21: 3.21 },
   ],
   [
     'sam-draft',
@@ -61,7 +61,7 @@ const RECEIPT_ROWS: Row[] = [
     'sam',
     -33,
     'Theatertechniek Groothandel Van Leeuwen',
-    { ...PROCESSED, ...OWN_MONEY, projectId: 'theatre', net21: 186, vat21: 39.06 },
+    { ...PROCESSED, ...OWN_MONEY, projectId: 'tour', net21: 186, vat21: 39.06 },
   ],
   [
     'mila-batteries',

@@ -46,7 +46,7 @@ const PLANNED_CALLS: Call[] = [
     ['sam', 'daan', 'joris'],
     'Load-out. Bring a helmet and safety shoes.',
   ],
-  ['theatre', 2, '17:00', '23:30', ['fatima', 'thijs']],
+  ['tour', 2, '17:00', '23:30', ['fatima', 'thijs']],
   [
     'summit',
     3,
@@ -57,10 +57,10 @@ const PLANNED_CALLS: Call[] = [
   ],
   ['summit', 4, '07:30', '17:30', ['sam', 'mila', 'lotte', 'daan', 'noor']],
   // Daan is booked twice.
-  ['theatre', 4, '15:00', '23:00', ['daan', 'fatima']],
+  ['tour', 4, '15:00', '23:00', ['daan', 'fatima']],
   ['summit', 5, '08:00', '12:00', ['sam'], 'Morning keynote only.'],
   ['summit', 5, '08:00', '18:00', ['mila', 'lotte', 'kwame']],
-  ['theatre', 5, '18:00', '22:30', ['sam', 'fatima']],
+  ['tour', 5, '18:00', '22:30', ['sam', 'fatima']],
   ['festival', 8, '10:00', '19:00', ['sam', 'daan', 'joris', 'kwame', 'eva'], 'Build day.'],
   [
     'festival',
@@ -71,16 +71,16 @@ const PLANNED_CALLS: Call[] = [
     'Hearing protection is mandatory.',
   ],
   ['festival', 10, '21:00', '05:00', ['sam', 'mila', 'kwame']],
-  ['theatre', 13, '15:00', '23:00', ['sam', 'fatima', 'thijs']],
+  ['tour', 13, '15:00', '23:00', ['sam', 'fatima', 'thijs']],
   [
-    'launch',
+    'velora',
     16,
     '08:00',
     '17:00',
     ['sam', 'daan', 'lotte', 'ruben'],
     'No photos before the reveal.',
   ],
-  ['launch', 17, '12:00', '22:00', ['sam', 'mila', 'lotte', 'noor']],
+  ['velora', 17, '12:00', '22:00', ['sam', 'mila', 'lotte', 'noor']],
 ];
 
 /** Each of these people works the first days of every past week. */
@@ -96,14 +96,14 @@ const WORKDAY_COUNTS: [DemoUserId, number][] = [
 ];
 
 function listPastCalls({ getDate }: DemoCalendar): Call[] {
-  const { gala, jazz, theatre } = PROJECT_PLANS;
-  return range(theatre.firstDay, gala.firstDay).map((day) => {
+  const { gala, jazz, tour } = PROJECT_PLANS;
+  return range(tour.firstDay, gala.firstDay).map((day) => {
     const weekdayIndex = getWeekdayIndex(getDate(day));
     const crew = WORKDAY_COUNTS.filter(([, count]) => weekdayIndex < count).map(([id]) => id);
     const isJazzDay = day >= jazz.firstDay && day <= jazz.lastDay;
     return isJazzDay
       ? ['jazz', day, '15:30', '00:30', crew]
-      : ['theatre', day, '09:00', '17:30', crew];
+      : ['tour', day, '09:00', '17:30', crew];
   });
 }
 

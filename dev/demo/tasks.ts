@@ -31,7 +31,7 @@ const TASK_ROWS: TaskRow[] = [
   ['label-flight-cases', 'summit', null, 'Label the flight cases by room'],
   ['order-haze-fluid', 'festival', 'sam', 'Order haze fluid'],
   ['submit-rigging-plan', 'festival', 'daan', 'Submit the rigging plan to the venue'],
-  ['replace-gels', 'theatre', 'sam', 'Replace the faded gels in the side light', -6],
+  ['replace-gels', 'tour', 'sam', 'Replace the faded gels in the side light', -6],
   ['return-piano', 'jazz', 'fatima', 'Return the hired piano', -11],
 ];
 
