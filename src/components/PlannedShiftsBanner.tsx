@@ -8,6 +8,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 import { Banner } from './Banner';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** Warns when the user has a shift in `range`. */
 export function PlannedShiftsBanner({ range }: { range: DateRange }) {
   const { t } = useTranslation();
@@ -19,7 +21,7 @@ export function PlannedShiftsBanner({ range }: { range: DateRange }) {
   const message = t('availability.plannedShifts', {
     count: shifts.length,
     date: formatDate(toLocalDate(firstShift.start)),
-    times: formatTimeRange(firstShift.start, firstShift.end),
+    times: formatTimeRange(firstShift.start, firstShift.end).replaceAll(' ', NO_BREAK_SPACE),
   });
   return <Banner tone="warning" message={message} />;
 }

@@ -9,11 +9,13 @@ import { Skeleton } from './Skeleton';
 interface QueryStateProps {
   status: 'loading' | 'ready' | 'offline' | 'error';
   onRetry: () => void;
+  /** For a state below other content. */
+  isCompact?: boolean;
   children: ReactNode;
 }
 
 /** Renders `children` when `status` is `ready`, and otherwise the reason that there is no data. */
-export function QueryState({ status, onRetry, children }: QueryStateProps) {
+export function QueryState({ status, onRetry, isCompact, children }: QueryStateProps) {
   const { t } = useTranslation();
   const retryAction = { label: t('common.retry'), variant: 'tinted', onPress: onRetry } as const;
 
@@ -25,6 +27,7 @@ export function QueryState({ status, onRetry, children }: QueryStateProps) {
     case 'offline':
       return (
         <EmptyState
+          isCompact={isCompact}
           icon={CloudOff}
           tone="warning"
           title={t('common.offline.title')}
@@ -35,6 +38,7 @@ export function QueryState({ status, onRetry, children }: QueryStateProps) {
     case 'error':
       return (
         <EmptyState
+          isCompact={isCompact}
           icon={CircleAlert}
           tone="danger"
           title={t('common.loadFailed.title')}

@@ -77,7 +77,7 @@ export function AvailabilityScreen({ route }: ScreenProps<'Availability'>) {
         />
         <PendingChangesBanner />
         <LeaveLink />
-        <QueryState status={status} onRetry={refresh}>
+        <QueryState isCompact status={status} onRetry={refresh}>
           <MonthRequests days={monthDays} today={today} onSelect={setSelection} />
         </QueryState>
       </ScrollView>

@@ -58,7 +58,7 @@ export function CalendarScreen() {
           />
         )}
       />
-      <QueryState status={status} onRetry={refresh}>
+      <QueryState isCompact status={status} onRetry={refresh}>
         <DayShifts
           date={selectedDate}
           today={today}

@@ -59,8 +59,9 @@ export function HoursReviewScreen() {
         onRefresh={refresh}
         header={status === 'ready' && <PlannerOfflineBanner />}
         empty={
-          <QueryState status={status} onRetry={refresh}>
+          <QueryState isCompact status={status} onRetry={refresh}>
             <EmptyState
+              isCompact
               icon={ClockCheck}
               title={t('review.empty.title')}
               message={t('review.empty.message')}

@@ -57,7 +57,7 @@ export function PersonHoursReviewScreen({ route, navigation }: ScreenProps<'Pers
         personWeek={personWeek}
         onWeekChange={(date) => navigation.setParams({ weekStartDate: date })}
       />
-      <QueryState status={status} onRetry={refresh}>
+      <QueryState isCompact status={status} onRetry={refresh}>
         <PlannerOfflineBanner />
         {entries.length === 0 ? (
           <EmptyState

@@ -98,7 +98,7 @@ export function LeaveRequestFormScreen({ route }: ScreenProps<'LeaveRequestForm'
       </Card>
       <OverlapBanner otherRequests={otherRequests} range={range} />
       <PlannedShiftsBanner range={range} />
-      <QueryState status={status} onRetry={refresh}>
+      <QueryState isCompact status={status} onRetry={refresh}>
         <BalanceForecast otherRequests={otherRequests} hours={hours ?? 0} />
       </QueryState>
     </FormScreen>

@@ -69,7 +69,7 @@ export function ProjectsScreen() {
           )
         }
         empty={
-          <QueryState status={status} onRetry={refresh}>
+          <QueryState isCompact status={status} onRetry={refresh}>
             {isSearching ? (
               <NoResultsState onClear={() => setSearchText('')} />
             ) : (

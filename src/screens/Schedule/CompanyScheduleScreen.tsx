@@ -118,7 +118,7 @@ export function CompanyScheduleScreen({ navigation }: ScreenProps<'CompanySchedu
           </>
         }
         empty={
-          <QueryState status={shiftsStatus} onRetry={refresh}>
+          <QueryState isCompact status={shiftsStatus} onRetry={refresh}>
             {isFiltered ? (
               <EmptyState
                 isCompact

@@ -38,7 +38,7 @@ export function ProjectTabList<Item extends { id: string }>({
       header={header}
       onRefresh={refresh}
       empty={
-        <QueryState status={status} onRetry={refresh}>
+        <QueryState isCompact status={status} onRetry={refresh}>
           <EmptyState
             isCompact
             icon={emptyIcon}

@@ -24,7 +24,7 @@ export function RecentReadings({ logs, status }: { logs: OdometerLog[]; status: 
 
   return (
     <Section title={t('vehicles.recentReadings')}>
-      <QueryState status={logs.length > 0 ? 'ready' : status} onRetry={refresh}>
+      <QueryState isCompact status={logs.length > 0 ? 'ready' : status} onRetry={refresh}>
         <RowCard>
           {logs.slice(0, MAX_ROW_COUNT).map((log) => (
             <ReadingRow key={log.id} log={log} />
