@@ -67,6 +67,10 @@ export function getMonthEndDate(month: string): string {
   return addDays(getMonthStartDate(addMonths(month, 1)), -1);
 }
 
+export function floorToMinute(datetime: number): number {
+  return Math.floor(datetime / MINUTE_MS) * MINUTE_MS;
+}
+
 /** Returns the date of `datetime` in the device's time zone. */
 export function toLocalDate(datetime: number): string {
   return format(datetime, 'yyyy-MM-dd');

@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { addDays, HOUR_MS, MINUTE_MS, toDatetime, toLocalDate, toLocalTime } from '../dates';
+import {
+  addDays,
+  floorToMinute,
+  HOUR_MS,
+  MINUTE_MS,
+  toDatetime,
+  toLocalDate,
+  toLocalTime,
+} from '../dates';
 import { dateSchema, idSchema, MAX_TEXT_LENGTH, timeSchema } from '../schemas/fields';
 import type { Shift } from '../schemas/shift';
 import type { TimeEntry } from '../schemas/timeEntry';
@@ -65,12 +73,21 @@ function isUnchanged(
   return fields.every((field) => values[field] === initialValues[field]);
 }
 
-// An unchanged time keeps its original datetime: HH:mm has no seconds, and is ambiguous in the
-// hour that repeats when daylight saving time ends.
+/**
+ * An unchanged time keeps its original datetime, because HH:mm is ambiguous in the hour that repeats
+ * when daylight saving time ends. When the other time changed it loses its seconds, so that the
+ * duration matches the two times on the form.
+ */
+function keepDatetime(datetime: number, values: EntryFormValues, source: EntryFormSource): number {
+  const keepsSeconds = isUnchanged(values, source, ['startTime', 'endTime', 'endsNextDay']);
+  return keepsSeconds ? datetime : floorToMinute(datetime);
+}
 
 function resolveStart(values: EntryFormValues, source: EntryFormSource): number | null {
   const original = source.entry ?? source.shift;
-  if (original && isUnchanged(values, source, ['date', 'startTime'])) return original.start;
+  if (original && isUnchanged(values, source, ['date', 'startTime'])) {
+    return keepDatetime(original.start, values, source);
+  }
   return values.startTime === null ? null : toDatetime(values.date, values.startTime);
 }
 
@@ -82,7 +99,7 @@ function resolveEnd(
   const { date, endTime, endsNextDay } = values;
   const original = source.entry ?? source.shift;
   if (original && isUnchanged(values, source, ['date', 'endTime', 'endsNextDay'])) {
-    return original.end;
+    return original.end === null ? null : keepDatetime(original.end, values, source);
   }
   if (endTime === null) return null;
   const end = toDatetime(addDays(date, endsNextDay ? 1 : 0), endTime);
@@ -125,7 +142,7 @@ function parseEntryFields(
   const breakStartedAt = end === null ? (entry?.breakStartedAt ?? null) : null;
   return {
     // The stored date is the start's date in the time zone where the entry was made.
-    date: entry?.start === start ? entry.date : values.date,
+    date: entry && isUnchanged(values, source, ['date', 'startTime']) ? entry.date : values.date,
     start,
     end,
     running: end === null,

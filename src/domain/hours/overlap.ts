@@ -1,12 +1,16 @@
-import { toLocalDate } from '../dates';
+import { floorToMinute, toLocalDate } from '../dates';
 import type { Shift } from '../schemas/shift';
 import type { TimeEntry } from '../schemas/timeEntry';
 
 type Interval = Pick<TimeEntry, 'start' | 'end'>;
 
-/** An interval without an end lasts until `now`. Intervals that only touch do not overlap. */
+/** Compares whole minutes, as the screens show them. An interval without an end lasts until `now`. */
+function startsBeforeEnd(first: Interval, second: Interval, now: number): boolean {
+  return floorToMinute(first.start) < floorToMinute(second.end ?? now);
+}
+
 function hasOverlap(first: Interval, second: Interval, now: number): boolean {
-  return first.start < (second.end ?? now) && second.start < (first.end ?? now);
+  return startsBeforeEnd(first, second, now) && startsBeforeEnd(second, first, now);
 }
 
 export function findOverlappingEntry(

@@ -81,6 +81,15 @@ describe('an edited entry', () => {
     });
   });
 
+  it.each([{ endTime: '18:00' }, { startTime: '09:00' }])(
+    'has the duration between the displayed times after %o',
+    (changes) => {
+      const entry = createEntryBetween('2027-01-11T10:00:40', '2027-01-11T17:00:40');
+      const { fields } = parseForm(changes, { entry });
+      expect(calculateWorkedMinutes({ ...entry, ...fields })).toBe(480);
+    },
+  );
+
   it('keeps the date from another time zone while the start is unchanged', () => {
     const entry = {
       ...createEntryBetween('2027-01-17T23:30Z', '2027-01-18T01:30Z'),

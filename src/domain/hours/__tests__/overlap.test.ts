@@ -11,6 +11,11 @@ describe('findOverlappingEntry', () => {
     expect(findOverlappingEntry([MORNING], AFTERNOON, NOW)).toBeUndefined();
   });
 
+  it('ignores a timer entry that ends within the first minute', () => {
+    const timerEntry = createEntryBetween('2027-01-11T08:00:10', '2027-01-11T12:00:20');
+    expect(findOverlappingEntry([timerEntry], AFTERNOON, NOW)).toBeUndefined();
+  });
+
   it('finds an entry of the previous date that runs past midnight', () => {
     const nightEntry = createEntryBetween('2027-01-10T22:00', '2027-01-11T08:01');
     expect(findOverlappingEntry([nightEntry], MORNING, NOW)).toBe(nightEntry);
