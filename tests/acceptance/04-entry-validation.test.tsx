@@ -29,14 +29,16 @@ describe('time entry form', () => {
     await fillNewEntry('22:30', '01:15');
     pressButton('Save');
     fireEvent.press(await screen.findByRole('button', { name: 'It ends the next day' }));
-    await waitUntil(() => expect(screen.queryByText('End must be after start.')).toBeNull());
+    await waitUntil(() =>
+      expect(screen.queryByText('End must be after start.')).not.toBeOnTheScreen(),
+    );
     pressButton('Save');
     expect(await screen.findByTestId('week-total')).toHaveTextContent('2h 45m');
   });
 
   it('names an overlapping entry and still saves', async () => {
     const { user } = await fillNewEntry('11:00', '13:00', [MORNING]);
-    expect(screen.getByText('No project · Wed 13 Jan · 08:00 – 12:00')).toBeOnTheScreen();
+    expect(screen.getByText('No project\nWed 13 Jan · 08:00 – 12:00')).toBeOnTheScreen();
     pressButton('Save');
     await waitUntil(async () => expect(await readTimeEntries(user)).toHaveLength(2));
   });

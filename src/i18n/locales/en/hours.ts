@@ -25,6 +25,7 @@ export const hours = {
     running: 'Clocked in',
     onBreak: 'On break',
     since: 'Since {{time}}',
+    started: 'Started {{time}}',
     editHint: 'Opens the entry',
     clockedIn: 'Clocked in at {{time}}',
     clockedOut: 'Clocked out · {{duration}}',

@@ -28,6 +28,7 @@ export const hours: Translation<typeof english> = {
     running: 'Ingeklokt',
     onBreak: 'Met pauze',
     since: 'Sinds {{time}}',
+    started: 'Gestart {{time}}',
     editHint: 'Opent de uren',
     clockedIn: 'Ingeklokt om {{time}}',
     clockedOut: 'Uitgeklokt · {{duration}}',

@@ -16,7 +16,7 @@ export const planning: Translation<typeof english> = {
   empty: {
     title: 'Geen komende diensten',
     message: 'Nieuwe diensten verschijnen hier zodra je planner ze inplant.',
-    action: 'Geef je beschikbaarheid door',
+    action: 'Beschikbaarheid invullen',
   },
   shift: {
     title: 'Dienst',
@@ -26,7 +26,7 @@ export const planning: Translation<typeof english> = {
     projectDetails: 'Projectdetails',
     projectContents: 'Crew, materiaal en taken',
     callsheetContents: 'Calltijden, logistiek en contacten',
-    noCallsheet: 'Geen voor deze dag',
+    noCallsheet: 'Geen callsheet voor deze dag',
     notFoundTitle: 'Deze dienst bestaat niet meer',
     notFoundMessage: 'De dienst is geannuleerd of naar een collega gegaan.',
   },

@@ -5,7 +5,7 @@ export const receipts: Translation<typeof english> = {
   add: 'Bon toevoegen',
   scan: 'Bon scannen',
   paymentMethod: 'Betaalwijze',
-  paidWith: { company_card: 'Zakelijke pas', own_money: 'Eigen geld' },
+  paidWith: { company_card: 'Bedrijfspas', own_money: 'Eigen geld' },
   status: { draft: 'Concept', submitted: 'Ingediend', processed: 'Verwerkt' },
   count_one: '{{count}} bon',
   count_other: '{{count}} bonnen',

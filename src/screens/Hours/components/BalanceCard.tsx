@@ -4,7 +4,7 @@ import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { IconSquare } from '@/components/IconSquare';
@@ -12,15 +12,13 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { calculateOvertimeMinutes, listContracts, MINUTES_PER_HOUR } from '@/domain/hours/totals';
 import { calculateRemainingLeaveHours } from '@/domain/leave/balance';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { useUser } from '@/hooks/useSession';
 import { useFormatters } from '@/i18n/useFormatters';
 import type { ToneName } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
-
-/** In a narrower window, relative to the font scale, the figures need the icons' space. */
-const MIN_WIDTH_FOR_ICONS = 360;
 
 export function BalanceCard() {
   const { t } = useTranslation();
@@ -72,11 +70,11 @@ interface BalanceProps {
 function Balance({ label, minutes, icon, tone, onPress }: BalanceProps) {
   const styles = useStyles();
   const { formatDuration } = useFormatters();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Touchable onPress={onPress} style={styles.balance}>
-      {width / fontScale >= MIN_WIDTH_FOR_ICONS && <IconSquare icon={icon} tone={tone} />}
+      {!isNarrow && <IconSquare icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="caption" color="secondary">
           {label}

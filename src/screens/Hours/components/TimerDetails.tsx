@@ -31,7 +31,7 @@ export function TimerDetails({ entry, now, onToggleBreak }: TimerDetailsProps) {
   const isPending = useIsPending('timeEntries', entry.id);
   const isOnBreak = entry.breakStartedAt !== null;
   const details = [
-    t('hours.timer.since', { time: formatTimestamp(entry.start, toLocalDate(now)) }),
+    t('hours.timer.started', { time: formatTimestamp(entry.start, toLocalDate(now)) }),
     entry.breakMinutes > 0 &&
       t('hours.breakDuration', { duration: formatDuration(entry.breakMinutes) }),
   ];

@@ -4,10 +4,10 @@ import { useEntryTimes } from '@/hooks/useEntryTimes';
 import { useProjectName } from '@/hooks/useProjectName';
 import { useFormatters } from '@/i18n/useFormatters';
 
-/** Returns the entry's project, date, times and break in one line. */
+/** Returns the entry's project, with its date, times and break on a second line. */
 export function useEntrySummary(entry: TimeEntry): string {
   const { formatDate } = useFormatters();
   const projectName = useProjectName(entry.projectId);
   const times = useEntryTimes(entry);
-  return [projectName, formatDate(toLocalDate(entry.start)), times].join(' · ');
+  return `${projectName}\n${formatDate(toLocalDate(entry.start))} · ${times}`;
 }

@@ -11,6 +11,7 @@ import { PendingBadge } from '@/components/PendingBadge';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { convertEurosToCents } from '@/domain/money';
 import type { Receipt } from '@/domain/schemas/receipt';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useIsPending } from '@/hooks/useMutations';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -27,6 +28,7 @@ export function CompanyReceiptRow({ receipt, onMarkProcessed }: CompanyReceiptRo
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { id: receiptId, userId, paidWith } = receipt;
   const name = usePersonName(userId);
   const isPending = useIsPending('receipts', receiptId);
@@ -38,7 +40,7 @@ export function CompanyReceiptRow({ receipt, onMarkProcessed }: CompanyReceiptRo
         {...accessibilityProps}
         title={receipt.supplier}
         subtitle={`${formatDate(receipt.date, 'dayMonth')} · ${name}`}
-        leading={<Avatar userId={userId} name={name} />}
+        leading={!isNarrow && <Avatar userId={userId} name={name} />}
         trailing={
           <RowAmount cents={convertEurosToCents(receipt.total)}>
             <Badge label={t(`receipts.paidWith.${paidWith}`)} tone={tone} />

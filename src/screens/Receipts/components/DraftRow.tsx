@@ -9,6 +9,7 @@ import { SwipeableRow } from '@/components/SwipeableRow';
 import { toLocalDate } from '@/domain/dates';
 import { parseAmountCents } from '@/domain/money';
 import type { ReceiptDraft } from '@/domain/receipts/receiptDraft';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { ReceiptStatusBadge } from './ReceiptStatusBadge';
@@ -23,6 +24,7 @@ export function DraftRow({ draft, onDiscard }: DraftRowProps) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { id, values, createdAt } = draft;
 
   return (
@@ -42,7 +44,7 @@ export function DraftRow({ draft, onDiscard }: DraftRowProps) {
           subtitle={t('receipts.draft.added', {
             date: formatDate(toLocalDate(createdAt), 'dayMonth'),
           })}
-          leading={<IconSquare icon={FilePen} tone="warning" />}
+          leading={!isNarrow && <IconSquare icon={FilePen} tone="warning" />}
           trailing={
             <RowAmount cents={parseAmountCents(values.amounts.total)}>
               <ReceiptStatusBadge id={id} status="draft" />

@@ -9,6 +9,7 @@ import { ListRow } from '@/components/ListRow';
 import { SwipeableRow } from '@/components/SwipeableRow';
 import { convertEurosToCents } from '@/domain/money';
 import type { Receipt } from '@/domain/schemas/receipt';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatters } from '@/i18n/useFormatters';
 
 import { PAYMENT_METHOD_ICONS } from '../paymentMethods';
@@ -19,6 +20,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowWindow();
   const { id: receiptId, date, paidWith, status } = receipt;
 
   function renderRow(accessibilityProps?: AccessibilityProps): ReactElement {
@@ -27,7 +29,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
         {...accessibilityProps}
         title={receipt.supplier}
         subtitle={`${formatDate(date, 'dayMonth')} · ${t(`receipts.paidWith.${paidWith}`)}`}
-        leading={<IconSquare {...PAYMENT_METHOD_ICONS[paidWith]} />}
+        leading={!isNarrow && <IconSquare {...PAYMENT_METHOD_ICONS[paidWith]} />}
         trailing={
           <RowAmount cents={convertEurosToCents(receipt.total)}>
             <ReceiptStatusBadge id={receiptId} status={status} />
