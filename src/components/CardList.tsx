@@ -23,6 +23,8 @@ export interface CardListSection<Item> {
   title?: string;
   detail?: string;
   leading?: ReactNode;
+  /** Replaces the three above. It renders only on screen, so a long list formats few titles. */
+  heading?: ReactElement;
   items: readonly Item[];
 }
 
@@ -46,7 +48,7 @@ interface RowPosition {
 }
 
 type Cell<Item> =
-  | { type: 'header'; key: string; title: string; detail?: string; leading?: ReactNode }
+  | { type: 'header'; key: string; heading: ReactElement }
   | ({ type: 'row'; key: string; item: Item } & RowPosition);
 
 /** A virtualized list whose rows form rounded cards. Item ids must be unique within a section. */
@@ -73,9 +75,7 @@ export function CardList<Item extends { id: string }>({
   const renderCell = useCallback(
     ({ item: cell }: ListRenderItemInfo<Cell<Item>>): ReactElement =>
       cell.type === 'header' ? (
-        <View style={styles.sectionHeader}>
-          <SectionHeader title={cell.title} detail={cell.detail} leading={cell.leading} />
-        </View>
+        <View style={styles.sectionHeader}>{cell.heading}</View>
       ) : (
         <MemoizedRow
           item={cell.item}
@@ -116,6 +116,9 @@ function listCells<Item extends { id: string }>({
   title,
   detail,
   leading,
+  heading = title === undefined ? undefined : (
+    <SectionHeader title={title} detail={detail} leading={leading} />
+  ),
   items,
 }: CardListSection<Item>): Cell<Item>[] {
   const rows = items.map<Cell<Item>>((item, index) => ({
@@ -125,8 +128,8 @@ function listCells<Item extends { id: string }>({
     isFirst: index === 0,
     isLast: index === items.length - 1,
   }));
-  if (title === undefined || rows.length === 0) return rows;
-  return [{ type: 'header', key: `header/${key}`, title, detail, leading }, ...rows];
+  if (heading === undefined || rows.length === 0) return rows;
+  return [{ type: 'header', key: `header/${key}`, heading }, ...rows];
 }
 
 function getCellKey(cell: Cell<unknown>): string {
