@@ -1,4 +1,5 @@
-import { format } from 'date-fns/format';
+import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 
 // A `date` is a YYYY-MM-DD string and a `month` a YYYY-MM string. Their arithmetic runs in UTC, so
 // it gives the same result in every time zone. A `datetime` is epoch milliseconds.
@@ -73,12 +74,12 @@ export function floorToMinute(datetime: number): number {
 
 /** Returns the date of `datetime` in the device's time zone. */
 export function toLocalDate(datetime: number): string {
-  return format(datetime, 'yyyy-MM-dd');
+  return formatISO(datetime, { representation: 'date' });
 }
 
 /** Returns the HH:mm time of `datetime` in the device's time zone. */
 export function toLocalTime(datetime: number): string {
-  return format(datetime, 'HH:mm');
+  return lightFormat(datetime, 'HH:mm');
 }
 
 /** Returns the datetime of `date` and the HH:mm `time` in the device's time zone. */
