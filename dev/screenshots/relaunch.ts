@@ -7,6 +7,8 @@ import { waitUntilSettled } from './scenarioContext';
 
 const FIRESTORE_URL_PATTERN = /google\.firestore|\/databases\//;
 
+const MAX_TIMER_DELAY_MS = 2000;
+
 const LONG_TEXTS_BY_DEMO_TEXT = {
   'Sam de Vries': 'Maximiliaan-Alexander van Oldenbarneveldt tot Westerflier',
   'Harbour Lights Gala': 'International Harbour Lights Charity Gala and Awards Ceremony',
@@ -32,6 +34,18 @@ export async function relaunchWithoutCache(page: Page, link: string): Promise<vo
     }
   }, CACHE_KEY_PREFIX);
   await relaunchWithoutServer(page, link);
+}
+
+/** Skips the timeouts after which the app would report that it is offline. */
+export async function relaunchDuringFirstLoad(page: Page, link: string): Promise<void> {
+  await page.addInitScript((maxDelayMs) => {
+    const scheduleTimeout = window.setTimeout.bind(window);
+    Object.assign(window, {
+      setTimeout: (handler: () => void, delayMs = 0) =>
+        delayMs > maxDelayMs ? 0 : scheduleTimeout(handler, delayMs),
+    });
+  }, MAX_TIMER_DELAY_MS);
+  await relaunchWithoutCache(page, link);
 }
 
 /** Lengthens the stored names of the default user, their role and their current project. */

@@ -1,4 +1,4 @@
-import { relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
+import { relaunchDuringFirstLoad, relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const link = 'showday://hours';
@@ -57,7 +57,8 @@ export const scenarios: Scenario[] = [
       await context.tap(context.t('common.delete'));
     },
   },
-  { name: 'first-load', steps: ({ page }) => relaunchWithoutCache(page, link) },
+  { name: 'first-load', steps: ({ page }) => relaunchDuringFirstLoad(page, link) },
+  { name: 'offline-without-cache', steps: ({ page }) => relaunchWithoutCache(page, link) },
   {
     name: 'long-names',
     async steps({ page, scrollToEnd }) {

@@ -1,6 +1,6 @@
 import { getShiftLink, PLANNING_LINK } from '@/domain/links';
 
-import { relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
+import { relaunchDuringFirstLoad, relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const TODAY_SHIFT_LINK = getShiftLink('gala-sam-today');
@@ -33,7 +33,8 @@ export const scenarios: Scenario[] = [
       await scrollToEnd();
     },
   },
-  { name: 'first-load', steps: ({ page }) => relaunchWithoutCache(page, PLANNING_LINK) },
+  { name: 'first-load', steps: ({ page }) => relaunchDuringFirstLoad(page, PLANNING_LINK) },
+  { name: 'offline-without-cache', steps: ({ page }) => relaunchWithoutCache(page, PLANNING_LINK) },
   { name: 'long-names', steps: ({ page }) => relaunchWithLongNames(page, PLANNING_LINK) },
   {
     name: 'callsheet-long-names',
@@ -41,6 +42,7 @@ export const scenarios: Scenario[] = [
   },
   {
     name: 'crash',
+    isOffline: true,
     // The next screen reads the clock in its first render.
     async steps({ page, tap, t }) {
       await page.evaluate(() => {

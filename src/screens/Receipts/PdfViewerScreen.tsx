@@ -38,9 +38,7 @@ export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>) {
       title={t('receipts.pdf.title')}
       body={isViewable ? 'fixed' : 'scroll'}
       action={
-        uri !== null && (
-          <IconButton icon={Share} label={t('receipts.pdf.share')} onPress={sharePdf} />
-        )
+        isViewable && <IconButton icon={Share} label={t('receipts.pdf.share')} onPress={sharePdf} />
       }
     >
       {isViewable ? (
@@ -54,6 +52,7 @@ export function PdfViewerScreen({ route }: ScreenProps<'PdfViewer'>) {
             tone="danger"
             title={t('receipts.pdf.failedTitle')}
             message={t('receipts.pdf.failedMessage')}
+            action={{ label: t('receipts.pdf.share'), icon: Share, onPress: sharePdf }}
           />
         </QueryState>
       )}
