@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useServices } from '@/hooks/useServices';
 import { createStyleHook } from '@/theme/useTheme';
@@ -35,22 +35,29 @@ export function Checkbox({
 
   return (
     <ListRow
+      accessible
       role="checkbox"
+      aria-disabled={isDisabled}
       aria-checked={isChecked}
       title={label}
       titleStyle={[styles.label, isChecked && styles.checkedLabel]}
       subtitle={description}
-      leading={<CheckMark isChecked={isChecked} tone="success" />}
+      leading={
+        <View style={isDisabled && styles.disabledMark}>
+          <CheckMark isChecked={isChecked} tone="success" />
+        </View>
+      }
       trailing={trailing}
       hasChevron={false}
-      isDisabled={isDisabled}
-      onPress={toggleChecked}
+      onPress={isDisabled ? undefined : toggleChecked}
     />
   );
 }
 
 const useStyles = createStyleHook(({ colors }) =>
   StyleSheet.create({
+    // Only the mark fades, so that the text keeps its contrast.
+    disabledMark: { opacity: 0.4 },
     label: { fontWeight: '500' },
     checkedLabel: { color: colors.textSecondary, textDecorationLine: 'line-through' },
   }),

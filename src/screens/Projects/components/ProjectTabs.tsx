@@ -1,9 +1,11 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { Text } from '@/components/Text';
 import type { Project } from '@/domain/schemas/project';
-import { MIN_TOUCH_SIZE, radius, spacing, typography } from '@/theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createStyleHook, useTheme } from '@/theme/useTheme';
 
 import { AreasTab } from './AreasTab';
@@ -14,6 +16,9 @@ import type { ProjectTabName } from './ProjectTabList';
 import { TasksTab } from './TasksTab';
 
 const Tab = createMaterialTopTabNavigator<Record<ProjectTabName, undefined>>();
+
+/** The five English labels fit 390 pt at this size. */
+const LABEL_FONT_SIZE = 14;
 
 const TABS = [
   { name: 'crew', Content: CrewTab },
@@ -41,7 +46,7 @@ export function ProjectTabs({ project }: { project: Project }) {
         tabBarPressColor: tones.primary.tint,
         tabBarStyle: styles.tabBar,
         tabBarItemStyle: styles.tab,
-        tabBarLabelStyle: styles.label,
+        tabBarLabel: renderLabel,
         tabBarIndicatorStyle: styles.indicator,
       }}
     >
@@ -51,6 +56,14 @@ export function ProjectTabs({ project }: { project: Project }) {
         </Tab.Screen>
       ))}
     </Tab.Navigator>
+  );
+}
+
+function renderLabel({ color, children }: { color: string; children: string }): ReactElement {
+  return (
+    <Text variant="label" style={{ color, fontSize: LABEL_FONT_SIZE }}>
+      {children}
+    </Text>
   );
 }
 
@@ -65,7 +78,6 @@ const useStyles = createStyleHook(({ tones }) =>
       shadowOpacity: 0,
     },
     tab: { width: 'auto', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10, paddingVertical: 0 },
-    label: { ...typography.label, fontSize: 14, margin: 0 },
     indicator: { height: 3, borderRadius: radius.pill, backgroundColor: tones.primary.color },
   }),
 );
