@@ -14,7 +14,7 @@ import { sortOpenReports, sortResolvedReports } from '@/domain/damage/damageRepo
 import { addDays } from '@/domain/dates';
 import type { DamageReport } from '@/domain/schemas/equipment';
 import { useQuery, useSessionQuery } from '@/hooks/useQuery';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { plannerQueries } from '@/sync/queries';
 
@@ -25,6 +25,7 @@ const RESOLVED_DAY_COUNT = 90;
 export function DamageReportsScreen() {
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const today = useToday();
   const [filter, setFilter] = useState<'open' | 'resolved'>('open');
   const openReports = useSessionQuery('damageReports');
@@ -70,7 +71,7 @@ export function DamageReportsScreen() {
         renderItem={renderReport}
         onRefresh={refresh}
         scrollResetKey={filter}
-        header={status === 'ready' && <PlannerOfflineBanner />}
+        header={status === 'ready' && !isOnline && <PlannerOfflineBanner />}
         empty={
           <QueryState status={status} onRetry={refresh}>
             <EmptyState

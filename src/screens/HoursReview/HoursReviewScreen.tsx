@@ -13,7 +13,7 @@ import { Screen } from '@/components/Screen';
 import { WeekSwitcher } from '@/components/WeekSwitcher';
 import { getWeekStartDate } from '@/domain/dates';
 import type { PersonWeek } from '@/domain/review/personWeeks';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { spacing } from '@/theme/tokens';
 
@@ -23,6 +23,7 @@ import { usePersonWeeks } from './hooks/usePersonWeeks';
 export function HoursReviewScreen() {
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const [weekStartDate, setWeekStartDate] = useState(getWeekStartDate(useToday()));
   const [userId, setUserId] = useState<string | null>(null);
   const { personWeeks, status } = usePersonWeeks(weekStartDate);
@@ -57,7 +58,7 @@ export function HoursReviewScreen() {
         sections={sections}
         renderItem={renderItem}
         onRefresh={refresh}
-        header={status === 'ready' && <PlannerOfflineBanner />}
+        header={status === 'ready' && !isOnline && <PlannerOfflineBanner />}
         empty={
           <QueryState isCompact status={status} onRetry={refresh}>
             <EmptyState

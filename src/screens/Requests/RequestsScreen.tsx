@@ -9,7 +9,7 @@ import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import type { PendingRequest } from '@/domain/requests/pendingRequests';
 import { usePendingRequests } from '@/hooks/usePendingRequests';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 
 import { DecisionSheet, type Decision } from './components/DecisionSheet';
 import { RequestRow } from './components/RequestRow';
@@ -17,6 +17,7 @@ import { RequestRow } from './components/RequestRow';
 export function RequestsScreen() {
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const { requests, status } = usePendingRequests();
   // Holds the request as the planner saw it, whatever arrives while the sheet is open.
   const [decision, setDecision] = useState<Decision | null>(null);
@@ -36,7 +37,7 @@ export function RequestsScreen() {
         sections={sections}
         renderItem={renderItem}
         onRefresh={refresh}
-        header={status === 'ready' && <PlannerOfflineBanner />}
+        header={status === 'ready' && !isOnline && <PlannerOfflineBanner />}
         empty={
           <QueryState status={status} onRetry={refresh}>
             <EmptyState

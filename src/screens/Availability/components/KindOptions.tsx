@@ -66,10 +66,9 @@ const styles = StyleSheet.create({
   option: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     minHeight: 66,
-    paddingVertical: spacing.xs,
+    paddingVertical: 10,
     borderWidth: 2,
     borderRadius: radius.input,
   },
