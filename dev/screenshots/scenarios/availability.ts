@@ -10,6 +10,7 @@ function getDayLink(dayOffset: number): string {
 
 export const scenarios: Scenario[] = [
   { name: 'month', link },
+  { name: 'month-end', link, steps: ({ scrollToEnd }) => scrollToEnd() },
   { name: 'empty', user: 'yara', link },
   {
     name: 'range',

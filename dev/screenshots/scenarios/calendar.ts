@@ -1,3 +1,4 @@
+import { relaunchWithLongNames } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://calendar';
@@ -14,4 +15,5 @@ export const scenarios: Scenario[] = [
       await tap(t('calendar.previousMonth'));
     },
   },
+  { name: 'long-names', link, steps: ({ page }) => relaunchWithLongNames(page, link) },
 ];

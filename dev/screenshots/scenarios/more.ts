@@ -4,5 +4,6 @@ const link = 'showday://more';
 
 export const scenarios: Scenario[] = [
   { name: 'crew', link },
+  { name: 'long-name', user: 'thijs', link },
   { name: 'planner', user: 'noor', link },
 ];

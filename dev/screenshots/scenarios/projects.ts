@@ -8,6 +8,14 @@ export const scenarios: Scenario[] = [
   { name: 'empty', user: 'yara', link, steps: ({ tap, t }) => tap(t('projects.mine')) },
   { name: 'no-results', link, steps: ({ fill, t }) => fill(t('projects.search'), 'opera') },
   { name: 'not-found', link: `${link}/unknown` },
+  {
+    name: 'long-name',
+    link,
+    async steps({ tap, t }) {
+      await tap(/^Velora E-bike/);
+      await tap(t('projects.tabs.tasks'));
+    },
+  },
   ...TABS.map((tab): Scenario => ({
     name: tab,
     link,

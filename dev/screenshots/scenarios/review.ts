@@ -9,6 +9,17 @@ async function openPersonWeek({ tap }: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'week', ...HOURS_REVIEW },
   { name: 'person', ...HOURS_REVIEW, steps: openPersonWeek },
+  { name: 'week-end', ...HOURS_REVIEW, steps: ({ scrollToEnd }) => scrollToEnd() },
+  {
+    name: 'person-end',
+    ...HOURS_REVIEW,
+    async steps(context) {
+      await openPersonWeek(context);
+      await context.scrollToEnd();
+    },
+  },
+  { name: 'person-long-name', ...HOURS_REVIEW, steps: ({ tap }) => tap(/^Thijs/) },
+  { name: 'person-empty', ...HOURS_REVIEW, steps: ({ tap }) => tap(/^Eva/) },
   {
     name: 'flag-without-comment',
     ...HOURS_REVIEW,

@@ -1,3 +1,4 @@
+import { relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const SCHEDULE = { user: 'noor', link: 'showday://planner/schedule' } as const;
@@ -75,5 +76,10 @@ export const scenarios: Scenario[] = [
       await tap(/^Kwame/);
       await tap(t('schedule.cancel.action'));
     },
+  },
+  {
+    ...SCHEDULE,
+    name: 'long-names',
+    steps: ({ page }) => relaunchWithLongNames(page, SCHEDULE.link),
   },
 ];
