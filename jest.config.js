@@ -35,14 +35,18 @@ const commonOptions = {
 };
 
 function createTransform(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform, isServer: platform === 'web' };
+  const caller = {
+    name: 'metro',
+    bundler: 'jest',
+    engine: 'hermes',
+    platform,
+    isServer: platform === 'web',
+  };
   return { '\\.m?[jt]sx?$': [`${SUPPORT}/transformer.js`, { caller }] };
 }
 
 const nodeOptions = {
   ...commonOptions,
-  // Projects with the same id share a transform cache.
-  id: 'showday-node',
   testEnvironment: 'node',
   transform: createTransform('web'),
 };
@@ -52,7 +56,6 @@ function createPhoneOptions(preset) {
   const { '\\.[jt]sx?$': sourceTransform, ...assetTransforms } = preset.transform;
   return {
     ...commonOptions,
-    id: `showday-${platform}`,
     haste: preset.haste,
     moduleFileExtensions: [...preset.moduleFileExtensions, 'mjs', 'cjs'],
     moduleNameMapper: { ...preset.moduleNameMapper, ...commonOptions.moduleNameMapper },
@@ -86,6 +89,9 @@ function createAcceptanceProject(displayName, preset, testPattern) {
   };
 }
 
+/** The numbered checks, and the one other file whose screens differ by platform. */
+const ANDROID_ACCEPTANCE_PATTERN = 'acceptance/{[0-9]*,planning}.test.tsx';
+
 module.exports = {
   // Jest's default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
@@ -101,7 +107,7 @@ module.exports = {
     createComponentProject('android', androidPreset),
     createEmulatorProject('emulator', nodeOptions, '{rules,functions,sync,admin}/**/*.test.ts'),
     createAcceptanceProject('acceptance-ios', iosPreset, 'acceptance/*.test.tsx'),
-    createAcceptanceProject('acceptance-android', androidPreset, 'acceptance/*.test.tsx'),
+    createAcceptanceProject('acceptance-android', androidPreset, ANDROID_ACCEPTANCE_PATTERN),
     createEmulatorProject('browser', nodeOptions, 'browser/**/*.test.ts'),
   ],
 };

@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import type { EmulatorSet } from '../emulators/emulatorSets';
 import type { ServerCommand } from './processGroup';
 
@@ -21,6 +23,8 @@ export function createEmulatorCommand({ configFile, projectId }: EmulatorSet): S
     ],
     env: {
       METADATA_SERVER_DETECTION: 'none',
+      // Java's optimising compiler costs the Firestore emulator more CPU time than it saves.
+      JAVA_TOOL_OPTIONS: `-XX:TieredStopAtLevel=1 ${process.env.JAVA_TOOL_OPTIONS ?? ''}`,
       // Each concurrent call starts a Node process, and the default allows 50 of them.
       FUNCTIONS_EMULATOR_PARALLEL: '6',
       // In seconds. The default of 10 is too short while Metro is bundling.
@@ -43,6 +47,8 @@ export function createMetroCommand(
       'start',
       `dev/${entry}`,
       `--port=${port}`,
+      // Metro's default is one worker on two cores.
+      `--max-workers=${Math.min(availableParallelism(), 4)}`,
       lanAddress === undefined ? '--localhost' : '--lan',
       ...(entry === 'phone' ? ['--dev-client'] : []),
     ],

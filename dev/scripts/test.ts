@@ -14,7 +14,9 @@ import {
 } from './servers';
 
 const PREVIEW_URL = `http://localhost:${TEST_PREVIEW_PORT}`;
-const JEST_ARGS = [require.resolve('jest/bin/jest'), ...process.argv.slice(2)];
+/** With a larger young generation, rendering spends less time in garbage collection. */
+const NODE_FLAG = '--max-semi-space-size=64';
+const JEST_ARGS = [NODE_FLAG, require.resolve('jest/bin/jest'), ...process.argv.slice(2)];
 
 function listTestPaths(): string[] {
   const args = [...JEST_ARGS, '--listTests', '--watch=false', '--watchAll=false'];

@@ -10,6 +10,7 @@ import {
   query,
   runTransaction,
   serverTimestamp,
+  setLogLevel,
   where,
 } from 'firebase/firestore';
 
@@ -21,6 +22,9 @@ import {
   setUpIsolatedDatabase,
   type TestUserId,
 } from '../support/server/testDatabase';
+
+// Firestore logs each denied request, which is the expected result of most of these tests.
+setLogLevel('silent');
 
 type Write =
   { type: 'create' | 'update'; path: string; fields?: Fields } | { type: 'delete'; path: string };
