@@ -63,7 +63,7 @@ describe('damage report', () => {
 
     await launchAtLink('planner/damage-reports', { role: 'planner' });
     fireEvent.press(await screen.findByText(item.name));
-    await waitUntil(() => expect(screen.getByLabelText('Enlarge the photo')).toBeOnTheScreen());
+    await waitUntil(() => expect(screen.queryByLabelText('Enlarge the photo')).toBeOnTheScreen());
   });
 
   it('rejects a description of 4 characters', async () => {

@@ -76,7 +76,7 @@ describe('odometer validation', () => {
     await screen.findByText('Pending');
     await updateDocument('vehicles', vehicleId, { lastOdometerKm: 199_400 });
     device.goOnline();
-    await waitUntil(() => expect(screen.getByText('1 change was not saved')).toBeOnTheScreen());
+    await waitUntil(() => expect(screen.queryByText('1 change was not saved')).toBeOnTheScreen());
   });
 });
 
@@ -96,7 +96,7 @@ describe('odometer correction', () => {
     fireEvent.changeText(await screen.findByLabelText('Correct reading in km'), '199105');
     await pressButton('Save correction');
     await pressButton('Yes, correct it');
-    await waitUntil(() => expect(screen.getAllByText('199,105 km')).toHaveLength(2));
+    await waitUntil(() => expect(screen.queryAllByText('199,105 km').length).toBe(2));
 
     await submitReading('199,300');
     await waitForOdometer(vehicleId, 199_300);

@@ -33,7 +33,7 @@ describe('tasks', () => {
     expect(await readDocument('tasks', task.id)).toMatchObject({ done: false });
 
     await act(async () => device.goOnline());
-    await waitUntil(() => expect(screen.getByText('No tasks')).toBeOnTheScreen());
+    await waitUntil(() => expect(screen.queryByText('No tasks')).toBeOnTheScreen());
     expect(await readDocument('tasks', task.id)).toMatchObject({ done: true, doneBy: user.id });
   });
 

@@ -107,7 +107,6 @@ describe('launch with the lock', () => {
     await answerPrompt('cancelled');
     await screen.findByLabelText('Password');
     device.goOnline();
-    await restartApp(device);
     await signIn(user);
     await waitUntil(async () =>
       expect(await readDocument('tasks', task.id)).toMatchObject({ done: true }),

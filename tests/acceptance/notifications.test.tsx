@@ -160,7 +160,7 @@ describe('the notification list', () => {
     await renderAppWithChanges(2);
     expect(await screen.findAllByLabelText('Unread')).toHaveLength(2);
     await pressButton('Mark all as read');
-    await waitUntil(() => expect(screen.queryAllByLabelText('Unread')).toHaveLength(0));
+    await waitUntil(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
   });
 
   it('keeps the marker on a shift until the shift is opened', async () => {

@@ -83,7 +83,7 @@ describe('Requests', () => {
 
     await pressButton('Accept request');
 
-    await waitUntil(() => screen.getByText(/Someone changed this/));
+    await waitUntil(() => expect(screen.queryByText(/Someone changed this/)).toBeOnTheScreen());
     expect(await readDocument('leaveRequests', request.id)).toMatchObject({ status: 'pending' });
   });
 
@@ -126,6 +126,16 @@ describe('Hours review', () => {
       }),
     );
     expect(await readDocument('timeEntries', running.id)).toMatchObject({ reviewStatus: 'none' });
+  });
+
+  it('keeps the comment of a reviewed entry that is marked reviewed again', async () => {
+    const [entry] = await openPersonWeek([{ reviewStatus: 'reviewed', reviewComment: 'Agreed' }]);
+    fireEvent.press(await screen.findByText('00:00 – 01:00'));
+
+    await pressButton('Mark reviewed');
+
+    await waitUntil(() => screen.getByText('Marked as reviewed'));
+    expect(await readDocument('timeEntries', entry.id)).toMatchObject({ reviewComment: 'Agreed' });
   });
 
   it('flags an entry with a comment', async () => {

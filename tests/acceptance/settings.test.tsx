@@ -125,7 +125,7 @@ describe('Sync status', () => {
     await screen.findByText('Waiting to sync');
     expect(screen.getByText(new RegExp(task.title))).toBeOnTheScreen();
     await act(async () => device.goOnline());
-    await waitUntil(() => expect(screen.getByText('Everything is synced')).toBeOnTheScreen());
+    await waitUntil(() => expect(screen.queryByText('Everything is synced')).toBeOnTheScreen());
   });
 
   it('shows a toast for a new rejection', async () => {

@@ -9,6 +9,7 @@ import {
   setDoc,
   updateDoc,
   where,
+  writeBatch,
   type DocumentReference,
 } from 'firebase/firestore/lite';
 
@@ -24,6 +25,7 @@ import type { Role, User } from '@/domain/schemas/user';
 import { createEmulatorAdmin } from '../../dev/emulators/emulatorAdmin';
 import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import { createUser } from './builders';
+import { registerCleanup } from './cleanup';
 
 // These helpers bypass the security rules, as the company's platform does. Triggers still run.
 
@@ -35,10 +37,32 @@ function getReference(collection: CollectionName, id: string): DocumentReference
   return doc(getAdmin().firestore, collection, id);
 }
 
+/** Every app launch downloads these collections, so leftovers would slow down each later test. */
+const COMPANY_WIDE_COLLECTIONS: CollectionName[] = [
+  'callsheets',
+  'damageReports',
+  'items',
+  'odometerLogs',
+  'profiles',
+  'projects',
+  'tasks',
+  'vehicles',
+];
+
+function registerDeletion(collection: CollectionName, documents: { id: string }[]): void {
+  if (!COMPANY_WIDE_COLLECTIONS.includes(collection)) return;
+  registerCleanup(() => {
+    const batch = writeBatch(getAdmin().firestore);
+    for (const { id } of documents) batch.delete(getReference(collection, id));
+    return batch.commit();
+  });
+}
+
 /** Creates an account that signs in with `TEST_PASSWORD`. */
 export async function seedUser(overrides: Partial<User> = {}): Promise<User> {
   const user = createUser(overrides);
   await getAdmin().createAccount(user, TEST_PASSWORD);
+  registerDeletion('profiles', [user]);
   return user;
 }
 
@@ -57,6 +81,7 @@ export async function seedDocuments<Name extends CollectionName>(
   documents: DocumentOf<Name>[],
 ): Promise<DocumentOf<Name>[]> {
   await getAdmin().writeDocuments(collection, documents);
+  registerDeletion(collection, documents);
   return documents;
 }
 

@@ -61,5 +61,5 @@ export async function fillNewShift(project: Project, ...people: User[]): Promise
 export async function saveAndClose(): Promise<void> {
   fireEvent.press(await screen.findByRole('button', { name: /^Save/, busy: false }));
   // A function's first call on a new emulator can exceed the timeout of findBy.
-  await waitUntil(() => screen.getByLabelText('Add shift'));
+  await waitUntil(() => expect(screen.queryByLabelText('Add shift')).toBeOnTheScreen());
 }
