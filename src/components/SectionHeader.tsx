@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
@@ -11,7 +11,11 @@ interface SectionHeaderProps {
   leading?: ReactNode;
 }
 
-export function SectionHeader({ title, detail, leading }: SectionHeaderProps) {
+export const SectionHeader = memo(function SectionHeader({
+  title,
+  detail,
+  leading,
+}: SectionHeaderProps) {
   return (
     <View style={styles.header}>
       {leading}
@@ -25,7 +29,7 @@ export function SectionHeader({ title, detail, leading }: SectionHeaderProps) {
       ) : null}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

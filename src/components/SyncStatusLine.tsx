@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -17,7 +18,7 @@ import { Touchable } from './Touchable';
 
 const TOUCH_PADDING = (MIN_TOUCH_SIZE - typography.caption.lineHeight) / 2;
 
-export function SyncStatusLine() {
+export const SyncStatusLine = memo(function SyncStatusLine() {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatTimestamp } = useFormatters();
@@ -49,7 +50,7 @@ export function SyncStatusLine() {
       </Text>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -35,8 +35,17 @@ export function listShiftsWithoutHours(
   entries: readonly TimeEntry[],
   now: number,
 ): Shift[] {
-  return shifts
-    .filter((shift) => shift.end <= now)
-    .filter((shift) => !entries.some((entry) => isEntryForShift(entry, shift, now)))
+  const endedShifts = shifts.filter((shift) => shift.end <= now);
+  const shiftIds = new Set<string | null>(endedShifts.map(({ id }) => id));
+  const period = {
+    start: Math.min(...endedShifts.map(({ start }) => start)),
+    end: Math.max(...endedShifts.map(({ end }) => end)),
+  };
+  // One pass over years of entries leaves the few that each shift is compared with.
+  const candidates = entries.filter(
+    (entry) => hasOverlap(entry, period, now) || shiftIds.has(entry.shiftId),
+  );
+  return endedShifts
+    .filter((shift) => !candidates.some((entry) => isEntryForShift(entry, shift, now)))
     .sort((first, second) => second.start - first.start);
 }

@@ -1,6 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import Plus from 'lucide-react-native/icons/plus';
-import { useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
@@ -13,11 +14,12 @@ import { ShiftsWithoutHours } from '@/components/ShiftsWithoutHours';
 import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { getMonth, getWeekEndDate, getWeekStartDate, toLocalDate } from '@/domain/dates';
 import { selectFinishedEntries } from '@/domain/hours/totals';
+import type { Shift } from '@/domain/schemas/shift';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
 import { useNow } from '@/hooks/useNow';
-import { useSessionQuery } from '@/hooks/useQuery';
+import { useSessionQuery, type QueryStatus } from '@/hooks/useQuery';
 import { useSession } from '@/hooks/useSession';
-import type { ScreenProps } from '@/types/navigation';
+import { useStableList } from '@/hooks/useStableList';
 
 import { BalanceCard } from './components/BalanceCard';
 import { DeleteEntrySheet } from './components/DeleteEntrySheet';
@@ -28,16 +30,11 @@ import { TimesheetCard } from './components/TimesheetCard';
 import { WeekCard } from './components/WeekCard';
 import { useShiftsWithoutHours } from './hooks/useShiftsWithoutHours';
 
-export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
-  const { t } = useTranslation();
-  const { refresh } = useSession();
+export function HoursScreen() {
   const now = useNow();
-  const today = toLocalDate(now);
   // Null follows the current week, also when the app stays open past Sunday.
   const [otherWeekStartDate, setOtherWeekStartDate] = useState<string | null>(null);
-  const weekStartDate = otherWeekStartDate ?? getWeekStartDate(today);
-  const defaultDate = otherWeekStartDate ?? today;
-  const [deletion, setDeletion] = useState<{ entry: TimeEntry; isOpen: boolean } | null>(null);
+  const weekStartDate = otherWeekStartDate ?? getWeekStartDate(toLocalDate(now));
 
   const { documents: entries, status } = useSessionQuery('timeEntries');
   const shiftsWithoutHours = useShiftsWithoutHours(weekStartDate, now);
@@ -45,6 +42,44 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
     () => selectFinishedEntries(entries, weekStartDate, getWeekEndDate(weekStartDate)).reverse(),
     [entries, weekStartDate],
   );
+
+  return (
+    <HoursContent
+      now={now}
+      weekStartDate={weekStartDate}
+      weekEntries={useStableList(weekEntries)}
+      shiftsWithoutHours={useStableList(shiftsWithoutHours)}
+      status={status}
+      onChangeWeek={setOtherWeekStartDate}
+    />
+  );
+}
+
+interface HoursContentProps {
+  now: number;
+  weekStartDate: string;
+  weekEntries: TimeEntry[];
+  shiftsWithoutHours: Shift[];
+  status: QueryStatus;
+  onChangeWeek: (otherWeekStartDate: string | null) => void;
+}
+
+/** A change of the running entry leaves these props equal, so only the timer renders again. */
+const HoursContent = memo(function HoursContent({
+  now,
+  weekStartDate,
+  weekEntries,
+  shiftsWithoutHours,
+  status,
+  onChangeWeek,
+}: HoursContentProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { refresh } = useSession();
+  const today = toLocalDate(now);
+  const currentWeekStartDate = getWeekStartDate(today);
+  const defaultDate = weekStartDate === currentWeekStartDate ? today : weekStartDate;
+  const [deletion, setDeletion] = useState<{ entry: TimeEntry; isOpen: boolean } | null>(null);
   const sections = useMemo(
     () => [{ key: 'entries', title: t('hours.entries'), items: weekEntries }],
     [weekEntries, t],
@@ -85,9 +120,7 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
                 weekStartDate={weekStartDate}
                 weekEntries={weekEntries}
                 today={today}
-                onChangeWeek={(date) =>
-                  setOtherWeekStartDate(date === getWeekStartDate(today) ? null : date)
-                }
+                onChangeWeek={(date) => onChangeWeek(date === currentWeekStartDate ? null : date)}
               />
             )}
             <TimerCard now={now} />
@@ -128,4 +161,4 @@ export function HoursScreen({ navigation }: ScreenProps<'Hours'>) {
       )}
     </Screen>
   );
-}
+});

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { LucideIcon } from 'lucide-react-native';
 import TreePalm from 'lucide-react-native/icons/tree-palm';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,7 +23,6 @@ import { createStyleHook } from '@/theme/useTheme';
 export function BalanceCard() {
   const { t } = useTranslation();
   const styles = useStyles();
-  const navigation = useNavigation();
   const user = useUser();
   const entries = useSessionQuery('timeEntries');
   const leaveRequests = useSessionQuery('leaveRequests');
@@ -44,7 +43,7 @@ export function BalanceCard() {
         minutes={entries.status === 'ready' ? overtimeMinutes : null}
         icon={TrendingUp}
         tone="success"
-        onPress={() => navigation.navigate('Overtime')}
+        screen="Overtime"
       />
       <View style={styles.divider} />
       <Balance
@@ -52,7 +51,7 @@ export function BalanceCard() {
         minutes={leaveRequests.status === 'ready' ? leaveMinutes : null}
         icon={TreePalm}
         tone="violet"
-        onPress={() => navigation.navigate('LeaveRequests')}
+        screen="LeaveRequests"
       />
     </Card>
   );
@@ -64,16 +63,17 @@ interface BalanceProps {
   minutes: number | null;
   icon: LucideIcon;
   tone: ToneName;
-  onPress: () => void;
+  screen: 'Overtime' | 'LeaveRequests';
 }
 
-function Balance({ label, minutes, icon, tone, onPress }: BalanceProps) {
+const Balance = memo(function Balance({ label, minutes, icon, tone, screen }: BalanceProps) {
+  const navigation = useNavigation();
   const styles = useStyles();
   const { formatDuration } = useFormatters();
   const isNarrow = useIsNarrowWindow();
 
   return (
-    <Touchable onPress={onPress} style={styles.balance}>
+    <Touchable onPress={() => navigation.navigate(screen)} style={styles.balance}>
       {!isNarrow && <IconSquare icon={icon} tone={tone} />}
       <View style={styles.texts}>
         <Text variant="caption" color="secondary">
@@ -85,7 +85,7 @@ function Balance({ label, minutes, icon, tone, onPress }: BalanceProps) {
       </View>
     </Touchable>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) =>
   StyleSheet.create({
