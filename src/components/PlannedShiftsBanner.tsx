@@ -20,7 +20,7 @@ export function PlannedShiftsBanner({ range }: { range: DateRange }) {
 
   const message = t('availability.plannedShifts', {
     count: shifts.length,
-    date: formatDate(toLocalDate(firstShift.start)),
+    date: formatDate(toLocalDate(firstShift.start)).replaceAll(' ', NO_BREAK_SPACE),
     times: formatTimeRange(firstShift.start, firstShift.end).replaceAll(' ', NO_BREAK_SPACE),
   });
   return <Banner tone="warning" message={message} />;

@@ -13,7 +13,7 @@ export const scenarios: Scenario[] = [
     link,
     async steps({ tap, t }) {
       await tap(/^Velora E-bike/);
-      await tap(t('projects.tabs.tasks'));
+      await tap(t('projects.tabs.callsheets'));
     },
   },
   ...TABS.map((tab): Scenario => ({

@@ -36,7 +36,7 @@ export function MenuTile({ title, subtitle, icon, tone, onPress }: MenuTileProps
           <ChevronRight size={18} color={colors.textSecondary} />
         </View>
         <View>
-          <Text variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
             {title}
           </Text>
           <Text variant="caption" color="secondary">
@@ -50,11 +50,13 @@ export function MenuTile({ title, subtitle, icon, tone, onPress }: MenuTileProps
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%' },
-  card: { flexGrow: 1, gap: spacing.sm, padding: 14, paddingRight: spacing.sm },
+  card: { flexGrow: 1, gap: spacing.sm, padding: spacing.md, paddingRight: spacing.sm },
+  // The longest Dutch title needs this part of the padding at 320 pt.
+  title: { marginRight: -spacing.xs },
   icons: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingRight: 6,
+    paddingRight: spacing.xs,
   },
 });
