@@ -12,6 +12,7 @@ import {
   fetchPreviewBundle,
   FUNCTIONS_BUILD_COMMAND,
 } from './servers';
+import { warmUpFunctions } from './warmUpFunctions';
 
 const PREVIEW_URL = `http://localhost:${TEST_PREVIEW_PORT}`;
 /** With a larger young generation, rendering spends less time in garbage collection. */
@@ -24,12 +25,15 @@ function listTestPaths(): string[] {
   return output.split('\n').map((path) => relative('.', path || '.'));
 }
 
-async function startEmulators(group: ProcessGroup): Promise<void> {
+async function startEmulators(group: ProcessGroup, testPaths: string[]): Promise<void> {
   assertEmulatorPrerequisites();
   await assertPortsFree([...Object.values(TEST_EMULATORS.ports), TEST_EMULATORS.hubPort]);
   console.log('Starting the test emulators…');
   await group.startServer(FUNCTIONS_BUILD_COMMAND);
   await group.startServer(createEmulatorCommand(TEST_EMULATORS));
+  if (testPaths.some((path) => path.startsWith('tests/acceptance/'))) {
+    await warmUpFunctions(TEST_EMULATORS);
+  }
 }
 
 async function startPreview(group: ProcessGroup): Promise<void> {
@@ -50,7 +54,7 @@ runScript(async () => {
   process.exitCode = 1;
   await runProcessGroup(async (group) => {
     await Promise.all([
-      needsEmulators && startEmulators(group),
+      needsEmulators && startEmulators(group, testPaths),
       needsPreview && startPreview(group),
     ]);
     process.exitCode = await group.runCommand(process.execPath, JEST_ARGS, { PREVIEW_URL });

@@ -18,7 +18,7 @@ import {
 } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
 import { waitUntil } from '../support/waitUntil';
-import { createWebChannelTracker } from '../support/webChannels';
+import { createWebChannelTracker, TERMINATE_REQUEST_PATTERN } from '../support/webChannels';
 
 // These tests cover what the acceptance tests replace: the bundled app, and the real lists, sheets,
 // swipe gestures and toasts.
@@ -39,10 +39,19 @@ async function openSignedInApp() {
   const pageErrors = [];
   page.on('pageerror', (error) => pageErrors.push(error));
   const webChannels = createWebChannelTracker(TEST_EMULATORS.ports.firestore);
-  page.on('request', (request) => webChannels.recordRequest(request.url()));
+  await page.route(TERMINATE_REQUEST_PATTERN, (route) => route.abort());
+  page.on('requestfinished', async (request) => {
+    if (request.method() !== 'POST' || !request.url().includes('/Listen/channel')) return;
+    // A reload or the end of the test discards the body, which only a handshake needs.
+    const response = await request
+      .response()
+      .then((result) => result.text())
+      .catch(() => '');
+    webChannels.recordRequest(`${request.url()} ${request.postData()}`, response);
+  });
   registerCleanup(async () => {
     await page.close();
-    await webChannels.terminateChannels();
+    await webChannels.terminateAllChannels();
     expect(pageErrors).toEqual([]);
   });
   await page.goto(`${PREVIEW_URL}/?emulators=test`);

@@ -3,7 +3,7 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 import { setTimeout } from 'node:timers';
 
 import { LOOPBACK_HOST, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
-import { createWebChannelTracker } from './webChannels';
+import { createWebChannelTracker, TERMINATE_REQUEST_PATTERN } from './webChannels';
 
 /**
  * - `reset`: closes every connection, as in flight mode.
@@ -25,6 +25,7 @@ export interface EmulatorProxy {
   close(): Promise<void>;
 }
 
+const LISTEN_POST_PATTERN = /^POST \S*\/Listen\/channel/;
 const HTTP2_FRAME_HEADER_BYTES = 9;
 const HTTP2_HEADERS_FRAME = 1;
 
@@ -62,17 +63,32 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
   function relayConnection(client: Socket, targetPort: number): void {
     const target = trackSocket(connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true }));
     let onDropped: (() => void) | null = null;
+    // A listen request has a connection of its own, since the tests turn keep-alive off for fetch.
+    let listenRequest = '';
+    let listenResponse = '';
 
     client.on('data', (data: Buffer) => {
       const request = data.toString('latin1');
-      webChannels.recordRequest(request);
+      if (TERMINATE_REQUEST_PATTERN.test(request)) {
+        void webChannels.terminateChannel(request);
+        client.end('HTTP/1.1 200 OK\r\nconnection: close\r\ncontent-length: 0\r\n\r\n');
+        return;
+      }
       if (mode === 'pass' && pendingDrop?.requestPattern.test(request)) {
         onDropped = pendingDrop.onDropped;
         pendingDrop = null;
       }
-      scheduleTransfer(() => target.write(data));
+      scheduleTransfer(() => {
+        if (LISTEN_POST_PATTERN.test(listenRequest || request)) listenRequest += request;
+        target.write(data);
+        webChannels.recordRequest(listenRequest);
+      });
     });
     target.on('data', (data: Buffer) => {
+      if (listenRequest !== '') {
+        listenResponse += data.toString('latin1');
+        webChannels.recordRequest(listenRequest, listenResponse);
+      }
       if (onDropped === null) {
         scheduleTransfer(() => client.write(data));
       } else if (containsResponseHeaders(data)) {
@@ -121,7 +137,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     async close() {
       resetConnections();
       await Promise.all(servers.map((server) => once(server.close(), 'close')));
-      await webChannels.terminateChannels();
+      await webChannels.terminateAllChannels();
     },
   };
 }

@@ -1,40 +1,92 @@
 import { once } from 'node:events';
-import { get, type IncomingMessage } from 'node:http';
+import { request as sendRequest, type IncomingMessage } from 'node:http';
 
 import { LOOPBACK_HOST } from '../../dev/emulators/emulatorSets';
 
+const CHANNEL_PATH = '/google.firestore.v1.Firestore/Listen/channel';
 const SESSION_ID_PATTERN = /\/Listen\/channel\?\S*\bSID=([^&\s]+)/;
+const HANDSHAKE_RESPONSE_PATTERN = /\["c","([^"]+)"/;
+const MESSAGE_PATTERN = /req(\d+)___data__=([^&]*%7D)(?=&|$)/g;
+
+export const TERMINATE_REQUEST_PATTERN = /\/Listen\/channel\?\S*TYPE=terminate/;
+
+interface ListenRequest {
+  database: string;
+  addTarget?: { targetId: number };
+  removeTarget?: number;
+}
 
 export interface WebChannelTracker {
-  /** Records the listen channel that `request`, a URL or the bytes of a request, belongs to. */
-  recordRequest(request: string): void;
-  terminateChannels(): Promise<void>;
+  /** `request` is the URL and the body. Only a handshake needs `response`, for its session id. */
+  recordRequest(request: string, response?: string): void;
+  /** Ends the channel that `request` belongs to. */
+  terminateChannel(request: string): Promise<void>;
+  terminateAllChannels(): Promise<void>;
+}
+
+/** Returns the form that removes each target that `messages` leave active. */
+function createRemovalForm(messages: ListenRequest[]): string {
+  const removalsByTargetId = new Map<number, ListenRequest>();
+  for (const { database, addTarget, removeTarget } of messages.filter(Boolean)) {
+    if (removeTarget !== undefined) removalsByTargetId.delete(removeTarget);
+    if (addTarget) {
+      removalsByTargetId.set(addTarget.targetId, { database, removeTarget: addTarget.targetId });
+    }
+  }
+  const fields = [...removalsByTargetId.values()].map(
+    (removal, index) => `&req${index}___data__=${encodeURIComponent(JSON.stringify(removal))}`,
+  );
+  return `count=${fields.length}&ofs=${messages.length}${fields.join('')}`;
 }
 
 /**
- * The Firestore emulator keeps the listeners of a client that disappeared, and queues a message for
- * them at every commit. The tracker ends their channels with the request that the SDK would send.
+ * The Firestore emulator keeps the queries of a closed listen channel and runs them at every
+ * commit, until commits time out. The tracker removes a channel's queries before it ends it, so
+ * the SDK's own terminate request must not reach the emulator.
  */
 export function createWebChannelTracker(firestorePort: number): WebChannelTracker {
-  const sessionIds = new Set<string>();
+  const messagesBySessionId = new Map<string, ListenRequest[]>();
+  const terminationsBySessionId = new Map<string, Promise<void>>();
 
-  async function terminateChannel(sessionId: string): Promise<void> {
-    const path = `/google.firestore.v1.Firestore/Listen/channel?VER=8&SID=${sessionId}&RID=0&TYPE=terminate`;
-    const request = get({ host: LOOPBACK_HOST, port: firestorePort, path, agent: false });
-    // The status is 400 when the SDK has already terminated the channel.
+  async function postToChannel(query: string, form: string): Promise<void> {
+    const url = `http://${LOOPBACK_HOST}:${firestorePort}${CHANNEL_PATH}?VER=8&${query}`;
+    const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+    const request = sendRequest(url, { method: 'POST', headers, agent: false }).end(form);
     const [response] = (await once(request, 'response')) as [IncomingMessage];
-    response.resume();
+    await once(response.resume(), 'end');
+  }
+
+  async function removeTargetsAndClose(sessionId: string): Promise<void> {
+    const form = createRemovalForm(messagesBySessionId.get(sessionId) ?? []);
+    await postToChannel(`SID=${sessionId}&RID=1&AID=0`, form);
+    await postToChannel(`SID=${sessionId}&RID=2&TYPE=terminate`, '');
+  }
+
+  async function terminateSession(sessionId: string): Promise<void> {
+    const termination = terminationsBySessionId.get(sessionId) ?? removeTargetsAndClose(sessionId);
+    terminationsBySessionId.set(sessionId, termination);
+    await termination;
   }
 
   return {
-    recordRequest(request) {
-      const sessionId = SESSION_ID_PATTERN.exec(request)?.[1];
-      if (sessionId !== undefined) sessionIds.add(sessionId);
+    recordRequest(request, response = '') {
+      if (!request.includes(CHANNEL_PATH)) return;
+      const sessionId = (SESSION_ID_PATTERN.exec(request) ??
+        HANDSHAKE_RESPONSE_PATTERN.exec(response))?.[1];
+      if (sessionId === undefined) return;
+      const messages = messagesBySessionId.get(sessionId) ?? [];
+      messagesBySessionId.set(sessionId, messages);
+      const offset = Number(/\bofs=(\d+)/.exec(request)?.[1]);
+      for (const [, index, json = ''] of request.matchAll(MESSAGE_PATTERN)) {
+        messages[offset + Number(index)] = JSON.parse(decodeURIComponent(json));
+      }
     },
-    async terminateChannels() {
-      const terminations = [...sessionIds].map(terminateChannel);
-      sessionIds.clear();
-      await Promise.all(terminations);
+    async terminateChannel(request) {
+      const sessionId = SESSION_ID_PATTERN.exec(request)?.[1];
+      if (sessionId !== undefined) await terminateSession(sessionId);
+    },
+    async terminateAllChannels() {
+      await Promise.all([...messagesBySessionId.keys()].map(terminateSession));
     },
   };
 }
