@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
+import { deactivateAccount } from '../../functions/src/accounts/deactivateAccount';
 import {
   runAdminCommand,
   runAdminImport,
@@ -60,10 +61,16 @@ describe('accounts', () => {
     ]);
   });
 
-  it('disables and enables sign-in', async () => {
+  it('disables sign-in', async () => {
     await createAccount('crew');
     await runCommand(`accounts deactivate ${EMAIL}`);
     expect((await context.auth.getUserByEmail(EMAIL)).disabled).toBe(true);
+  });
+
+  it('enables sign-in for a deactivated account', async () => {
+    await createAccount('crew');
+    const { uid: userId } = await context.auth.getUserByEmail(EMAIL);
+    await deactivateAccount(context, { userId });
     await runCommand(`accounts reactivate ${EMAIL}`);
     expect((await context.auth.getUserByEmail(EMAIL)).disabled).toBe(false);
   });

@@ -54,9 +54,15 @@ describe('reads', () => {
       await expectDenied(getClient(userId).listDocuments('notifications', 'crew'));
     });
   });
+});
 
-  it('denies a collection that the rules do not name', async () => {
-    await expectDenied(getClient('admin').listDocuments('invoices'));
+describe.each(['mediaDigests', 'pushTokenClaims'])('server-only collection %s', (collection) => {
+  it('denies an admin a query', async () => {
+    await expectDenied(getClient('admin').listDocuments(collection));
+  });
+
+  it('denies an admin a delete', async () => {
+    await expectDenied(getClient('admin').deleteDocument(`${collection}/digest`));
   });
 });
 

@@ -80,6 +80,11 @@ describe('notifications', () => {
     await expectAllowed(getClient('crew').updateDocument(path, { readAt: new Date() }));
   });
 
+  it('allows setting readAt after the server added pushedTokens', async () => {
+    await seedDocument(path, { pushedTokens: ['fcm:abc'] });
+    await expectAllowed(getClient('crew').updateDocument(path, { readAt: new Date() }));
+  });
+
   it('denies another user setting readAt', async () => {
     await expectDenied(getClient('planner').updateDocument(path, { readAt: new Date() }));
   });
@@ -88,7 +93,7 @@ describe('notifications', () => {
     await expectDenied(getClient('crew').updateDocument(path, { readAt: 'today' }));
   });
 
-  it('denies a change of the payload', async () => {
-    await expectDenied(getClient('crew').updateDocument(path, { readAt: new Date(), payload: {} }));
+  it.each([{ payload: {} }, { pushedTokens: [] }])('denies setting %j', async (fields) => {
+    await expectDenied(getClient('crew').updateDocument(path, { readAt: new Date(), ...fields }));
   });
 });
