@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/theme/tokens';
 import { createStyleHook, useTheme } from '@/theme/useTheme';
@@ -14,7 +14,9 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View
-      role="tablist"
+      collapsable={false}
+      // iOS has no trait for `tablist` or `tab`; VoiceOver announces the items of a `tabbar` as tabs.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       style={[styles.bar, { paddingBottom: Math.max(insets.bottom - spacing.sm, spacing.xs) }]}
     >
       {state.routes.map((route, index) => {
