@@ -54,7 +54,7 @@ export function renderTimesheetHtml(
   t: TFunction,
   formatters: Formatters,
 ): string {
-  const { formatDate, formatDuration, formatMonth, formatNumber, formatTimeRange } = formatters;
+  const { formatDate, formatDuration, formatMonth, formatTimeRange } = formatters;
   const totalMinutes = calculateTotalMinutes(entries);
   const totalLabel = t('hours.timesheet.total');
 
@@ -74,7 +74,11 @@ export function renderTimesheetHtml(
   }
 
   function listTotalCells(label: string, minutes: number): string[] {
-    return [label, formatDuration(minutes), formatNumber(minutes / MINUTES_PER_HOUR)];
+    const decimalHours = (minutes / MINUTES_PER_HOUR).toLocaleString(formatters.languageTag, {
+      minimumFractionDigits: 2,
+      maximumFractionDigits: 2,
+    });
+    return [label, formatDuration(minutes), decimalHours];
   }
 
   const entryTable = renderTable(

@@ -30,6 +30,10 @@ describe('renderTimesheetHtml', () => {
     expect(renderTimesheet()).toContain('<td>Gala</td><td>7h 15m</td><td>7.25</td>');
   });
 
+  it('prints whole hours with two decimals', () => {
+    expect(renderTimesheet()).toContain('<td>No project</td><td>8h</td><td>8.00</td>');
+  });
+
   it('formats the total in the locale', () => {
     expect(renderTimesheet({ locale: 'nl' })).toContain(
       '<td>Totaal</td><td>15u 15m</td><td>15,25</td>',
