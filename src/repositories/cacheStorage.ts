@@ -1,3 +1,4 @@
+import { chunk } from 'es-toolkit/array';
 import { z } from 'zod';
 
 import { hashString } from '@/domain/hashString';
@@ -10,11 +11,12 @@ import { CACHE_KEY_PREFIX, getCacheKeyPrefix, listKeys, removeKeys } from './sto
 
 /** Keeps each value far below Android's limit of 2 MB, and a single change cheap to save. */
 const MAX_AVERAGE_SHARD_SIZE = 200;
+/** Rendering and input continue between reads, so a large result does not block them. */
+const SHARDS_PER_READ = 4;
 const MANIFEST_SUFFIX = '/manifest';
 
 const manifestSchema = z.object({
   shardCount: z.int().positive(),
-  listenedAt: z.number(),
   syncedAt: z.number(),
   reconciledAt: z.number(),
   cursor: z.number(),
@@ -80,10 +82,13 @@ export function createCacheStorage(services: AppServices, userId: string): Cache
       const manifest = await loadRecord(services, getManifestKey(queryKey), manifestSchema);
       if (manifest === null) return null;
       const { shardCount, ...times } = manifest;
-      const shards = (await storage.multiGet(getShardKeys(queryKey, shardCount))).map(parseShard);
+      const shards: Shard[] = [];
+      for (const keys of chunk(getShardKeys(queryKey, shardCount), SHARDS_PER_READ)) {
+        shards.push(...(await storage.multiGet(keys)).map(parseShard));
+      }
       const documents = shards.flat();
       savedByQueryKey.set(queryKey, { documents, shards });
-      return { ...times, documents };
+      return { ...times, listenedAt: 0, documents };
     },
 
     async save(queryKey, { documents, ...times }) {
@@ -102,7 +107,7 @@ export function createCacheStorage(services: AppServices, userId: string): Cache
       // The manifest has the delta cursor, so it must never be ahead of the shards.
       await storage.setItem(
         getManifestKey(queryKey),
-        JSON.stringify({ ...times, shardCount: shards.length }),
+        JSON.stringify(manifestSchema.parse({ ...times, shardCount: shards.length })),
       );
       savedByQueryKey.set(queryKey, { documents, shards });
       if (isResharded) await storage.multiRemove(getShardKeys(queryKey, saved.shards.length));

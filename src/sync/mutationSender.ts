@@ -63,7 +63,7 @@ export function createMutationSender(
     const rejection = await sendWithCurrentToken(mutation).catch(toRefusal);
     // A read mark that another device has already set needs no attention.
     if (rejection === null || !isUserChange(mutation)) {
-      return { status: 'sent', sentAt: services.clock.now() };
+      return { status: 'sent', sentAt: performance.now() };
     }
     return { status: 'rejected', ...rejection } as MutationState;
   };

@@ -13,8 +13,8 @@ export interface QueryCache {
   /** Reads a result from disk unless it is in memory. A corrupt result counts as absent. */
   load(queryKey: string): Promise<void>;
   applySnapshot(queryKey: string, snapshot: QuerySnapshot): void;
-  /** Resolves when the results in memory have been written, or could not be. */
-  flushResults(): Promise<void>;
+  /** Resolves when the disk has the current result of each of `queryKeys`, or none at all. */
+  flushOrEvict(queryKeys: string[]): Promise<void>;
   removeWhere(shouldRemove: (queryKey: string, syncedAt: number) => boolean): Promise<void>;
   /** Runs `write`. When it fails, frees the cache's disk space and runs it once more. */
   writeWithEviction(write: () => Promise<void>): Promise<void>;
@@ -27,6 +27,7 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
   const storage = createCacheStorage(services, userId);
   const runExclusively = createSerialExecutor();
   const unsavedQueryKeys = new Set<string>();
+  const outdatedQueryKeys = new Set<string>();
   let isClosed = false;
 
   function getResult(queryKey: string): QueryResult | undefined {
@@ -37,19 +38,33 @@ export function createQueryCache(services: AppServices, userId: string): QueryCa
     store.setState(({ results }) => ({ results: { ...results, [queryKey]: result } }));
   }
 
+  async function saveResult(queryKey: string): Promise<void> {
+    const result = getResult(queryKey);
+    outdatedQueryKeys.add(queryKey);
+    if (result === undefined || isClosed) return;
+    await storage.save(queryKey, result);
+    outdatedQueryKeys.delete(queryKey);
+  }
+
   function flushResults(): Promise<void> {
     return runExclusively(async () => {
       for (const queryKey of unsavedQueryKeys) {
         unsavedQueryKeys.delete(queryKey);
-        const result = getResult(queryKey);
-        if (result && !isClosed) await storage.save(queryKey, result).catch(services.reportError);
+        await saveResult(queryKey).catch(services.reportError);
       }
     });
   }
 
   return {
     store,
-    flushResults,
+
+    async flushOrEvict(queryKeys) {
+      await flushResults();
+      await runExclusively(async () => {
+        const outdatedKeys = queryKeys.filter((queryKey) => outdatedQueryKeys.has(queryKey));
+        if (outdatedKeys.length > 0) await storage.removeWhere((key) => outdatedKeys.includes(key));
+      });
+    },
 
     async load(queryKey) {
       if (getResult(queryKey)) return;

@@ -34,8 +34,9 @@ export function createSubscription(
 
   function attachListener(): void {
     detachListener();
-    const listenedAt = services.clock.now();
-    const deltaStart = getDeltaStart(query, cache.store.getState().results[query.key], listenedAt);
+    const listenedAt = performance.now();
+    const cachedResult = cache.store.getState().results[query.key];
+    const deltaStart = getDeltaStart(query, cachedResult, services.clock.now());
     let isComplete = deltaStart === null;
 
     stopListening = listenToQuery(services.firebase.firestore, restrictToDelta(query, deltaStart), {

@@ -56,7 +56,10 @@ export function startSyncEngine(services: AppServices, parts: SyncEngineParts): 
   const processor = createQueueProcessor(queue, sendMutation, {
     onSettled() {
       removeReflectedMutations();
-      if (!store.getState().isServerReachable) void subscriptions.reconnect();
+      if (store.getState().isServerReachable) return;
+      // Without this, each of the other queued writes would restart the listeners again.
+      store.setState({ isServerReachable: true });
+      void subscriptions.reconnect();
     },
     onFailure(error, mutation) {
       reportUnexpectedError(error);

@@ -61,6 +61,12 @@ type Edit = Pick<Mutation, 'collection' | 'documentId'> & {
   base: WritableDocument | null;
 };
 
+/** `performance.now()` starts again in each process. */
+function resetSentAt(mutation: Mutation): Mutation {
+  if (mutation.state.status !== 'sent') return mutation;
+  return { ...mutation, state: { status: 'sent', sentAt: 0 } };
+}
+
 export async function openWriteQueue(
   services: AppServices,
   userId: string,
@@ -68,7 +74,7 @@ export async function openWriteQueue(
   queries: SessionQueries,
 ): Promise<WriteQueue> {
   const storage = createRecordStorage(services, getQueueKeyPrefix(userId), mutationSchema);
-  const store = createQueueStore(await storage.loadAll());
+  const store = createQueueStore((await storage.loadAll()).map(resetSentAt));
   const runExclusively = createSerialExecutor();
 
   function isCurrent(mutation: Mutation): boolean {
@@ -173,16 +179,18 @@ export async function openWriteQueue(
       runExclusively(async () => {
         if (!isCurrent(mutation)) return;
         const settled = { ...mutation, state } as Mutation;
-        // When this write fails, the next launch sends the mutation again, with the same outcome.
-        await storage.save(settled).catch(services.reportError);
+        // A sent mutation that is still pending on disk is sent again, which changes nothing. A
+        // rejected one would be sent with values that the user has since replaced.
+        if (state.status === 'sent') await storage.save(settled).catch(services.reportError);
+        else await cache.writeWithEviction(() => storage.save(settled));
         putMutation(store, settled);
       }),
 
     async removeReflected() {
       const reflected = store.getState().mutations.filter(isReflected);
       if (reflected.length === 0) return;
-      // With the cache on disk first, an offline launch always has the change in one of the two.
-      await cache.flushResults();
+      // An offline launch must never show the version from before the change.
+      await cache.flushOrEvict(reflected.map(({ collection }) => queries[collection].key));
       for (const mutation of reflected) {
         await runExclusively(async () => {
           if (isCurrent(mutation)) await removeMutation(mutation);

@@ -35,7 +35,8 @@ function createMutationSchema<Name extends WritableCollection>(collection: Name)
     expectedVersions: z.array(versionSchema),
     state: z.discriminatedUnion('status', [
       z.object({ status: z.literal('pending') }),
-      // Committed, and still shown on top of the cache until a snapshot contains it.
+      // Committed, and still shown on top of the cache until a snapshot contains it. `sentAt` is a
+      // `performance.now()`, which the user cannot set back, or 0 in an earlier process.
       z.object({ status: z.literal('sent'), sentAt: z.number() }),
       z.object({
         status: z.literal('rejected'),

@@ -31,8 +31,10 @@ export function isReflectedInResult(
   if (state.status !== 'sent') return false;
   if (result.listenedAt > state.sentAt) return true;
   const cached = result.documents.find(({ id }) => id === mutation.documentId) ?? null;
+  // When another device marked it first, the notification never gets this mutation's id.
+  if (cached !== null && 'readAt' in cached && cached.readAt !== null) return true;
   const isOutsideQuery = document !== null && !matchesQuery(query, document);
-  return isOutsideQuery ? cached === null : containsMutation(cached, mutation);
+  return containsMutation(cached, mutation) || (isOutsideQuery && cached === null);
 }
 
 /** Tells whether `mutation` is applied on top of the cached documents of `collection`. */

@@ -14,10 +14,10 @@ export interface CachedDocument {
   recentMutationIds?: string[];
 }
 
-/** The server's last confirmed answer to a query. All times but `cursor` are device times. */
+/** The server's last confirmed answer to a query. Times are device times unless stated. */
 export interface QueryResult {
   documents: readonly CachedDocument[];
-  /** When the listener that produced this result was attached. */
+  /** The `performance.now()` at which its listener was attached, or 0 in an earlier process. */
   listenedAt: number;
   syncedAt: number;
   /** When the complete set was last read. */
