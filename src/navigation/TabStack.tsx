@@ -32,6 +32,9 @@ import type { TabStackParamList } from '@/types/navigation';
 
 const Stack = createNativeStackNavigator<TabStackParamList>();
 
+/** On iOS 26, a right swipe anywhere goes back. A calendar needs it for the previous month. */
+const EDGE_SWIPE_OPTIONS = { fullScreenGestureEnabled: false };
+
 /** Each tab has the same screens, so that a link between areas stays in the current tab. */
 export function TabStack({ initialRouteName }: { initialRouteName: keyof TabStackParamList }) {
   const isPlanner = useIsPlanner();
@@ -46,8 +49,12 @@ export function TabStack({ initialRouteName }: { initialRouteName: keyof TabStac
       <Stack.Screen name="Callsheet" component={CallsheetScreen} />
       <Stack.Screen name="Notifications" component={NotificationsScreen} />
       <Stack.Screen name="Overtime" component={OvertimeScreen} />
-      <Stack.Screen name="Calendar" component={CalendarScreen} />
-      <Stack.Screen name="Availability" component={AvailabilityScreen} />
+      <Stack.Screen name="Calendar" component={CalendarScreen} options={EDGE_SWIPE_OPTIONS} />
+      <Stack.Screen
+        name="Availability"
+        component={AvailabilityScreen}
+        options={EDGE_SWIPE_OPTIONS}
+      />
       <Stack.Screen name="LeaveRequests" component={LeaveRequestsScreen} />
       <Stack.Screen name="Projects" component={ProjectsScreen} />
       <Stack.Screen name="ProjectDetail" component={ProjectDetailScreen} />
