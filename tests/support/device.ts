@@ -7,7 +7,7 @@ import { createMediaStore } from '@/repositories/mediaStore';
 import type { AppServices } from '@/services/appServices';
 
 import { createEmulatorClients } from '../../dev/emulators/emulatorClients';
-import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
+import { TEST_EMULATORS, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fakeServices';
 import { TEST_PASSWORD } from './admin';
 import { createAuthPersistence } from './authPersistence';
@@ -43,16 +43,23 @@ function disconnectOnAbort<Service extends object>(service: Service, signal: Abo
     if (typeof member !== 'function') return member;
     // The member is looked up at each call, so that `jest.spyOn` on the fake takes effect.
     return (...args: unknown[]) =>
-      signal.aborted ? new Promise(() => undefined) : (service[name] as typeof member)(...args);
+      signal.aborted
+        ? new Promise(() => undefined)
+        : Reflect.apply(service[name] as typeof member, service, args);
   }) as Service;
 }
 
-function startProcess(fakes: FakeServices, network: EmulatorProxy, appName: string): AppProcess {
+function startProcess(
+  fakes: FakeServices,
+  network: EmulatorProxy,
+  projectId: string,
+  appName: string,
+): AppProcess {
   const abortController = new AbortController();
   const storage = disconnectOnAbort(fakes.storage, abortController.signal);
   const files = disconnectOnAbort(fakes.files, abortController.signal);
   const firebase = createEmulatorClients({
-    projectId: TEST_EMULATORS.projectId,
+    projectId,
     ports: network.ports,
     authPersistence: createAuthPersistence(storage),
     appName,
@@ -63,13 +70,17 @@ function startProcess(fakes: FakeServices, network: EmulatorProxy, appName: stri
 }
 
 /** Creates a phone with an empty install. It is shut down after the test. */
-export async function createDevice(): Promise<Device> {
+export async function createDevice({
+  projectId,
+  ports,
+}: { projectId: string; ports: EmulatorPorts } = TEST_EMULATORS): Promise<Device> {
   const fakes = createFakeServices();
-  const network = await startEmulatorProxy(TEST_EMULATORS.ports);
+  const network = await startEmulatorProxy(ports);
   // Auth's storage key contains the app name, so the name is the same after a restart.
   const appName = createUniqueId('device');
   let appProcess: AppProcess | null = null;
-  const getProcess = (): AppProcess => (appProcess ??= startProcess(fakes, network, appName));
+  const getProcess = (): AppProcess =>
+    (appProcess ??= startProcess(fakes, network, projectId, appName));
 
   const controls: Omit<Device, keyof FakeServices> = {
     network,

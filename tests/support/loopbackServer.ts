@@ -9,7 +9,7 @@ export async function startLoopbackServer(handleRequest) {
     const { method, url, headers } = incoming;
     const request = { method, url, headers, body: await buffer(incoming) };
     requests.push(request);
-    const result = handleRequest(request);
+    const result = await handleRequest(request);
     response.writeHead(result.status, result.headers).end(result.body);
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '@/domain/dates';
+
 import {
   queryDocuments,
   readDocument,
@@ -59,6 +61,22 @@ describe('durability', () => {
     await waitUntil(() =>
       expect(getVisibleDocuments(relaunched, 'timeEntries')).toMatchObject([{ note: 'edited' }]),
     );
+  });
+
+  it('never shows the previous version when the device clock was set back', async () => {
+    const { device, session, entry } = await startWithEntry();
+    device.clock.advanceBy(-HOUR_MS);
+    const visibleNotes = new Set();
+    session.queue.store.subscribe(() => {
+      visibleNotes.add(getVisibleDocuments(session, 'timeEntries')[0].note);
+    });
+    // The listener's connection is closed, so the commit's response arrives before the snapshot.
+    device.network.resetConnections();
+
+    await editNote(session, entry, 'edited');
+    await waitForEmptyQueue(session);
+
+    expect([...visibleNotes]).toEqual(['edited']);
   });
 
   it('writes one document, without a conflict, when the response to the commit is lost', async () => {
