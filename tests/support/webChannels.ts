@@ -24,8 +24,14 @@ export interface WebChannelTracker {
   terminateAllChannels(): Promise<void>;
 }
 
-/** Returns the form that removes each target that `messages` leave active. */
-function createRemovalForm(messages: ListenRequest[]): string {
+interface Channel {
+  messages: ListenRequest[];
+  /** The index of the last request's first message. A reset can have lost that request. */
+  lastOffset: number;
+}
+
+/** Returns the form that repeats the last request, then removes each active target. */
+function createRemovalForm({ messages, lastOffset }: Channel): string {
   const removalsByTargetId = new Map<number, ListenRequest>();
   for (const { database, addTarget, removeTarget } of messages.filter(Boolean)) {
     if (removeTarget !== undefined) removalsByTargetId.delete(removeTarget);
@@ -33,10 +39,10 @@ function createRemovalForm(messages: ListenRequest[]): string {
       removalsByTargetId.set(addTarget.targetId, { database, removeTarget: addTarget.targetId });
     }
   }
-  const fields = [...removalsByTargetId.values()].map(
-    (removal, index) => `&req${index}___data__=${encodeURIComponent(JSON.stringify(removal))}`,
+  const fields = [...messages.slice(lastOffset), ...removalsByTargetId.values()].map(
+    (message, index) => `&req${index}___data__=${encodeURIComponent(JSON.stringify(message))}`,
   );
-  return `count=${fields.length}&ofs=${messages.length}${fields.join('')}`;
+  return `count=${fields.length}&ofs=${lastOffset}${fields.join('')}`;
 }
 
 /**
@@ -45,8 +51,14 @@ function createRemovalForm(messages: ListenRequest[]): string {
  * the SDK's own terminate request must not reach the emulator.
  */
 export function createWebChannelTracker(firestorePort: number): WebChannelTracker {
-  const messagesBySessionId = new Map<string, ListenRequest[]>();
+  const channelsBySessionId = new Map<string, Channel>();
   const terminationsBySessionId = new Map<string, Promise<void>>();
+
+  function getChannel(sessionId: string): Channel {
+    const channel = channelsBySessionId.get(sessionId) ?? { messages: [], lastOffset: 0 };
+    channelsBySessionId.set(sessionId, channel);
+    return channel;
+  }
 
   async function postToChannel(query: string, form: string): Promise<void> {
     const url = `http://${LOOPBACK_HOST}:${firestorePort}${CHANNEL_PATH}?VER=8&${query}`;
@@ -57,7 +69,7 @@ export function createWebChannelTracker(firestorePort: number): WebChannelTracke
   }
 
   async function removeTargetsAndClose(sessionId: string): Promise<void> {
-    const form = createRemovalForm(messagesBySessionId.get(sessionId) ?? []);
+    const form = createRemovalForm(getChannel(sessionId));
     await postToChannel(`SID=${sessionId}&RID=1&AID=0`, form);
     await postToChannel(`SID=${sessionId}&RID=2&TYPE=terminate`, '');
   }
@@ -74,11 +86,11 @@ export function createWebChannelTracker(firestorePort: number): WebChannelTracke
       const sessionId = (SESSION_ID_PATTERN.exec(request) ??
         HANDSHAKE_RESPONSE_PATTERN.exec(response))?.[1];
       if (sessionId === undefined) return;
-      const messages = messagesBySessionId.get(sessionId) ?? [];
-      messagesBySessionId.set(sessionId, messages);
+      const channel = getChannel(sessionId);
       const offset = Number(/\bofs=(\d+)/.exec(request)?.[1]);
       for (const [, index, json = ''] of request.matchAll(MESSAGE_PATTERN)) {
-        messages[offset + Number(index)] = JSON.parse(decodeURIComponent(json));
+        channel.lastOffset = Math.max(channel.lastOffset, offset);
+        channel.messages[offset + Number(index)] = JSON.parse(decodeURIComponent(json));
       }
     },
     async terminateChannel(request) {
@@ -86,7 +98,7 @@ export function createWebChannelTracker(firestorePort: number): WebChannelTracke
       if (sessionId !== undefined) await terminateSession(sessionId);
     },
     async terminateAllChannels() {
-      await Promise.all([...messagesBySessionId.keys()].map(terminateSession));
+      await Promise.all([...channelsBySessionId.keys()].map(terminateSession));
     },
   };
 }
