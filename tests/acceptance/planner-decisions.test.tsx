@@ -134,7 +134,7 @@ describe('Hours review', () => {
 
     await pressButton('Mark reviewed');
 
-    await waitUntil(() => screen.getByText('Marked as reviewed'));
+    await waitUntil(() => expect(screen.queryByText('Marked as reviewed')).toBeOnTheScreen());
     expect(await readDocument('timeEntries', entry.id)).toMatchObject({ reviewComment: 'Agreed' });
   });
 
