@@ -8,7 +8,7 @@ import type { Mutation, RejectionReason, WritableDocument } from '@/domain/sync/
 import { containsMutation, isExpectedVersion } from '@/domain/sync/mutationVersions';
 import type { FirebaseClients } from '@/services/appServices';
 
-import { callFunction } from './callables';
+import { callFunction, REQUEST_TIMEOUT_MS } from './callables';
 import { readDocument, runSingleTransaction } from './transactions';
 
 export interface Rejection {
@@ -31,9 +31,16 @@ export async function commitMutation(
     });
     return null;
   }
-  return runSingleTransaction(firestore, (transaction) =>
-    writeOwnDocument(firestore, transaction, mutation),
-  );
+  const deadline = performance.now() + REQUEST_TIMEOUT_MS;
+  return runSingleTransaction(firestore, async (transaction) => {
+    const rejection = await writeOwnDocument(firestore, transaction, mutation);
+    // A commit after the timeout could create a request that the user has since withdrawn. For any
+    // other document it is harmless, and lets the write through on a very slow connection.
+    if (mutation.collection === 'leaveRequests' && performance.now() > deadline) {
+      throw new Error(`Reading ${mutation.documentId} took over ${REQUEST_TIMEOUT_MS} ms`);
+    }
+    return rejection;
+  });
 }
 
 async function writeOwnDocument(

@@ -9,27 +9,14 @@ import { REQUEST_TIMEOUT_MS } from './callables';
  * Makes one attempt. Unlike `setDoc` and `getDoc`, a transaction bypasses the SDK's in-memory queue
  * and cache, so it either reaches the server now or fails. After a timeout the outcome is unknown.
  */
-export async function runSingleTransaction<Result>(
+export function runSingleTransaction<Result>(
   firestore: Firestore,
   update: (transaction: Transaction) => Promise<Result>,
 ): Promise<Result> {
-  let isAbandoned = false;
-
-  // A read that answers after the timeout would otherwise commit values that are outdated by then.
-  async function updateUnlessAbandoned(transaction: Transaction): Promise<Result> {
-    const result = await update(transaction);
-    if (isAbandoned) throw new Error(`The reads took longer than ${REQUEST_TIMEOUT_MS} ms`);
-    return result;
-  }
-
-  try {
-    return await withTimeout(
-      () => runTransaction(firestore, updateUnlessAbandoned, { maxAttempts: 1 }),
-      REQUEST_TIMEOUT_MS,
-    );
-  } finally {
-    isAbandoned = true;
-  }
+  return withTimeout(
+    () => runTransaction(firestore, update, { maxAttempts: 1 }),
+    REQUEST_TIMEOUT_MS,
+  );
 }
 
 export async function readDocument<Name extends CollectionName>(
