@@ -86,5 +86,5 @@ module.exports = defineConfig([
     },
   },
   { files: ['**/*.js'], languageOptions: { globals: globals.node } },
-  { files: TEST_FILES, languageOptions: { globals: globals.jest } },
+  { files: [...TEST_FILES, 'benchmarks/phone/*.js'], languageOptions: { globals: globals.jest } },
 ]);
