@@ -41,6 +41,8 @@ it.each(['reset', 'blackhole'] as const)(
 it('keeps the cache and the last sync time when a refresh finds no server', async () => {
   const { device, session, shift } = await startWithShift();
   device.network.setMode('reset');
+  // An open web channel retries for a long time before it reports the lost connection.
+  await session.refresh();
   await waitUntil(() => expect(session.store.getState().isServerReachable).toBe(false));
   const { lastSyncedAt } = session.store.getState();
 
