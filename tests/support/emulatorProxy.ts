@@ -26,6 +26,7 @@ export interface EmulatorProxy {
 }
 
 const LISTEN_POST_PATTERN = /^POST \S*\/Listen\/channel/;
+const LISTEN_RESPONSE_TIMEOUT_MS = 10_000;
 const HTTP2_FRAME_HEADER_BYTES = 9;
 const HTTP2_HEADERS_FRAME = 1;
 
@@ -44,6 +45,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   const webChannels = createWebChannelTracker(targetPorts.firestore);
+  const listenResponses: Promise<unknown>[] = [];
   let mode: ProxyMode = 'pass';
   let latencyMs = 0;
   let pendingDrop: { requestPattern: RegExp; onDropped(): void } | null = null;
@@ -58,6 +60,13 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     if (mode === 'blackhole') return;
     if (latencyMs === 0) transfer();
     else setTimeout(transfer, latencyMs / 2);
+  }
+
+  /** Only the response to a handshake names the channel whose queries must be removed later. */
+  function keepUntilResponse(target: Socket): void {
+    sockets.delete(target);
+    target.setTimeout(LISTEN_RESPONSE_TIMEOUT_MS, () => target.destroy());
+    listenResponses.push(new Promise((resolve) => target.on('close', resolve)));
   }
 
   function relayConnection(client: Socket, targetPort: number): void {
@@ -79,6 +88,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
         pendingDrop = null;
       }
       scheduleTransfer(() => {
+        if (listenRequest === '' && LISTEN_POST_PATTERN.test(request)) keepUntilResponse(target);
         if (LISTEN_POST_PATTERN.test(listenRequest || request)) listenRequest += request;
         target.write(data);
         webChannels.recordRequest(listenRequest);
@@ -96,7 +106,9 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
         onDropped();
       }
     });
-    client.on('close', () => scheduleTransfer(() => target.end()));
+    client.on('close', () => {
+      if (listenRequest === '') scheduleTransfer(() => target.end());
+    });
     target.on('close', () => scheduleTransfer(() => client.end()));
   }
 
@@ -137,6 +149,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     async close() {
       resetConnections();
       await Promise.all(servers.map((server) => once(server.close(), 'close')));
+      await Promise.all(listenResponses);
       await webChannels.terminateAllChannels();
     },
   };

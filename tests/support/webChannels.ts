@@ -30,6 +30,11 @@ interface Channel {
   lastOffset: number;
 }
 
+function parseSessionId(request: string): string | undefined {
+  const encodedId = SESSION_ID_PATTERN.exec(request)?.[1];
+  return encodedId && decodeURIComponent(encodedId);
+}
+
 /** Returns the form that repeats the last request, then removes each active target. */
 function createRemovalForm({ messages, lastOffset }: Channel): string {
   const removalsByTargetId = new Map<number, ListenRequest>();
@@ -83,8 +88,7 @@ export function createWebChannelTracker(firestorePort: number): WebChannelTracke
   return {
     recordRequest(request, response = '') {
       if (!request.includes(CHANNEL_PATH)) return;
-      const sessionId = (SESSION_ID_PATTERN.exec(request) ??
-        HANDSHAKE_RESPONSE_PATTERN.exec(response))?.[1];
+      const sessionId = parseSessionId(request) ?? HANDSHAKE_RESPONSE_PATTERN.exec(response)?.[1];
       if (sessionId === undefined) return;
       const channel = getChannel(sessionId);
       const offset = Number(/\bofs=(\d+)/.exec(request)?.[1]);
@@ -94,7 +98,7 @@ export function createWebChannelTracker(firestorePort: number): WebChannelTracke
       }
     },
     async terminateChannel(request) {
-      const sessionId = SESSION_ID_PATTERN.exec(request)?.[1];
+      const sessionId = parseSessionId(request);
       if (sessionId !== undefined) await terminateSession(sessionId);
     },
     async terminateAllChannels() {
