@@ -20,9 +20,9 @@ const NODE_FLAG = '--max-semi-space-size=64';
 const JEST_ARGS = [NODE_FLAG, require.resolve('jest/bin/jest'), ...process.argv.slice(2)];
 
 function listTestPaths(): string[] {
-  const args = [...JEST_ARGS, '--listTests', '--watch=false', '--watchAll=false'];
+  const args = [...JEST_ARGS, '--listTests', '--json', '--watch=false', '--watchAll=false'];
   const output = execFileSync(process.execPath, args, { encoding: 'utf8' });
-  return output.split('\n').map((path) => relative('.', path || '.'));
+  return (JSON.parse(output) as string[]).map((path) => relative('.', path));
 }
 
 async function startEmulators(group: ProcessGroup, testPaths: string[]): Promise<void> {
