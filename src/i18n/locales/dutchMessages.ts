@@ -20,7 +20,8 @@ import { tasks } from './nl/tasks';
 import { vehicles } from './nl/vehicles';
 import { warehouse } from './nl/warehouse';
 
-export const dutchMessages = { actions,
+export const dutchMessages = {
+  actions,
   availability,
   calendar,
   common,

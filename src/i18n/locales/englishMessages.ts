@@ -20,7 +20,8 @@ import { tasks } from './en/tasks';
 import { vehicles } from './en/vehicles';
 import { warehouse } from './en/warehouse';
 
-export const englishMessages = { actions,
+export const englishMessages = {
+  actions,
   availability,
   calendar,
   common,
