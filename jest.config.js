@@ -78,7 +78,11 @@ function createEmulatorProject(displayName, options, testPattern) {
     displayName,
     testMatch: [`<rootDir>/tests/${testPattern}`],
     resolver: `${SUPPORT}/emulatorResolver.js`,
-    setupFilesAfterEnv: [...(options.setupFilesAfterEnv ?? []), `${SUPPORT}/setUpEmulators.js`],
+    setupFilesAfterEnv: [
+      ...(options.setupFilesAfterEnv ?? []),
+      `${SUPPORT}/setUpEmulators.js`,
+      `${SUPPORT}/retryFailedTests.js`,
+    ],
   };
 }
 

@@ -37,6 +37,7 @@ function waitForUser(user, getFields) {
 
 async function registerDevice(user, configure?) {
   const { device, runtime, session } = await signInDevice(user, configure);
+  await waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
   const stopPush = startPush(device, runtime);
   await waitUntil(() => {
     expect(session.store.getState().user.pushTokens).toContain(device.push.token);
