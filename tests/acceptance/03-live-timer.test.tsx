@@ -110,7 +110,7 @@ describe('live timer', () => {
     pressButton('Save');
     await waitForSingleEntry(user, {
       running: false,
-      start: HOURS_NOW - 27 * HOUR_MS,
+      start: Date.parse('2027-01-12T09:00'),
       end: Date.parse('2027-01-12T17:00'),
     });
   });
