@@ -1,7 +1,7 @@
 import { addDays, DAY_MS, toDatetime, toLocalDate } from '@/domain/dates';
 import type { Versioned } from '@/domain/schemas/fields';
 
-/** Dates the demo company relative to the moment of seeding. `day` counts from today, which is 0. */
+/** Dates the demo company relative to the seeding time, `now`. `day` is an offset from today. */
 export interface DemoCalendar {
   now: number;
   getDate(day: number): string;

@@ -1,9 +1,9 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/dates';
+import { DAY_MS, floorToMinute, HOUR_MS, MINUTE_MS, toLocalDate } from '@/domain/dates';
 import type { Shift } from '@/domain/schemas/shift';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
 
 import type { DemoCalendar } from './calendar';
-import { RUNNING_ENTRY_ID } from './people';
+import { RUNNING_ENTRY_ID, type DemoUserId } from './people';
 import { getShiftId } from './shifts';
 
 const SHIFT_WITHOUT_HOURS = getShiftId('gala', 'sam', -2);
@@ -12,6 +12,13 @@ const REVIEW_DELAY_MS = 9 * DAY_MS;
 
 /** The minutes that successive shifts ran late. They add up to overtime. */
 const EXTRA_MINUTES = [0, 30, 15, 0, 75, 10, 0, 45, -15, 20, 0];
+
+const MORNING_NOTES: [DemoUserId, string][] = [
+  ['sam', 'Spare lamps from the warehouse'],
+  ['mila', 'Labelled the wireless microphones'],
+  ['daan', 'Inspected the slings'],
+  ['thijs', 'Loaded the van'],
+];
 
 type EntryFields = Pick<TimeEntry, 'id' | 'userId' | 'start' | 'end'> & Partial<TimeEntry>;
 
@@ -50,18 +57,23 @@ function createShiftEntry(calendar: DemoCalendar, shift: Shift, index: number): 
   return { ...entry, breakMinutes: 0, reviewStatus: 'flagged', reviewComment };
 }
 
-export function createTimeEntries(calendar: DemoCalendar, shifts: Shift[]): TimeEntry[] {
+/** Ends at 09:00 or, earlier in the day, at `now`, so that a Monday's week has hours too. */
+function createMorningEntries(calendar: DemoCalendar): TimeEntry[] {
   const { now, getDatetime } = calendar;
+  const end = Math.min(getDatetime(0, '09:00'), floorToMinute(now));
+  const start = Math.max(getDatetime(0, '00:00'), end - 2 * HOUR_MS);
+  if (start === end) return [];
+  return MORNING_NOTES.map(([userId, note]) =>
+    createEntry(calendar, { id: `hours-${userId}-warehouse`, userId, start, end, note }),
+  );
+}
+
+export function createTimeEntries(calendar: DemoCalendar, shifts: Shift[]): TimeEntry[] {
+  const { now } = calendar;
   const shiftEntries = shifts
-    .filter(({ id, start }) => start < getDatetime(0, '00:00') && id !== SHIFT_WITHOUT_HOURS)
-    .map((shift, index) => createShiftEntry(calendar, shift, index));
-  const morningEntry = createEntry(calendar, {
-    id: 'hours-sam-warehouse',
-    userId: 'sam',
-    start: getDatetime(0, '07:00'),
-    end: getDatetime(0, '09:00'),
-    note: 'Spare lamps from the warehouse',
-  });
+    .filter(({ id }) => id !== SHIFT_WITHOUT_HOURS)
+    .map((shift, index) => createShiftEntry(calendar, shift, index))
+    .filter(({ end }) => end !== null && end <= now);
   const runningEntry = createEntry(calendar, {
     id: RUNNING_ENTRY_ID,
     userId: 'joris',
@@ -69,7 +81,5 @@ export function createTimeEntries(calendar: DemoCalendar, shifts: Shift[]): Time
     start: now - 2.25 * HOUR_MS,
     end: null,
   });
-  return [...shiftEntries, morningEntry, runningEntry].filter(
-    ({ end }) => end === null || end <= now,
-  );
+  return [...shiftEntries, ...createMorningEntries(calendar), runningEntry];
 }

@@ -1,11 +1,12 @@
 import { DOCUMENT_SCHEMAS } from '@/domain/collections';
-import { listDates, toDatetime } from '@/domain/dates';
-import { calculateOvertimeMinutes } from '@/domain/hours/totals';
+import { getWeekStartDate, listDates, toDatetime } from '@/domain/dates';
+import { calculateOvertimeMinutes, calculateWeekTotalMinutes } from '@/domain/hours/totals';
 
 import { createDemoCompany } from '../demoCompany';
 
-// The week in which the clocks go forward, at the first and the last minutes of each day.
-const MOMENTS = listDates('2027-03-22', '2027-03-28').flatMap((date) => [
+// The week in which the clocks go forward, then a Sunday and a Monday around a new year.
+const DATES = [...listDates('2027-03-22', '2027-03-28'), '2028-12-31', '2029-01-01'];
+const SEED_TIMES = DATES.flatMap((date) => [
   [date, '00:05'],
   [date, '23:55'],
 ]);
@@ -20,7 +21,7 @@ const COLLECTIONS_BY_FIELD = {
   runningTimeEntryId: 'timeEntries',
 };
 
-describe.each(MOMENTS)('the demo company on %s at %s', (date, time) => {
+describe.each(SEED_TIMES)('the demo company on %s at %s', (date, time) => {
   const now = toDatetime(date, time);
   const company = createDemoCompany(now);
 
@@ -48,6 +49,11 @@ describe.each(MOMENTS)('the demo company on %s at %s', (date, time) => {
 
   it('has no time entry that ends in the future', () => {
     expect(company.timeEntries.filter(({ end }) => end > now)).toEqual([]);
+  });
+
+  it.each(['sam', 'mila'])('gives %s hours in the current week', (id) => {
+    const entries = company.timeEntries.filter(({ userId }) => userId === id);
+    expect(calculateWeekTotalMinutes(entries, getWeekStartDate(date))).toBeGreaterThan(0);
   });
 
   it('gives the main login overtime', () => {
