@@ -1,3 +1,4 @@
+import { MAX_ODOMETER_KM } from '../../src/domain/vehicles/odometerForm';
 import { allowColumn, parseCsvTable, requireColumn, type RowOf } from './csvTable';
 import { parseCount } from './numberValues';
 import { type NumberedRow, ValueError } from './problems';
@@ -29,6 +30,15 @@ function checkStock(row: ItemRow): ItemRow {
   return row;
 }
 
+/** Above this limit the rules would refuse every reading, and no import lowers the value. */
+function checkOdometer(row: VehicleRow): VehicleRow {
+  if ((row.lastOdometerKm ?? 0) > MAX_ODOMETER_KM) {
+    const cause = `${row.lastOdometerKm} is more than the highest reading (${MAX_ODOMETER_KM})`;
+    throw new ValueError(cause, 'lastOdometerKm');
+  }
+  return row;
+}
+
 export function getItemKey({ code }: { code: string }): string {
   return joinKey(code);
 }
@@ -44,6 +54,6 @@ export function parseItemRows(text: string): NumberedRow<ItemRow>[] {
 }
 
 export function parseVehicleRows(text: string): NumberedRow<VehicleRow>[] {
-  const rows = parseCsvTable(text, VEHICLE_COLUMNS, (row) => row);
+  const rows = parseCsvTable(text, VEHICLE_COLUMNS, checkOdometer);
   return checkUniqueRows(rows, { keyColumns: ['plate'], getKey: getVehicleKey });
 }

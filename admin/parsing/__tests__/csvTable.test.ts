@@ -93,3 +93,9 @@ describe('problems', () => {
     expect(() => parseItems(HEADER + '\nA'.repeat(MAX_ROW_COUNT + 1))).toThrow('than 100000 rows');
   });
 });
+
+it('rejects an odometer reading above the limit of the rules', () => {
+  expect(() => parseVehicleRows('plate;name;lastOdometerKm\nVX-482-K;Van;84.210.500')).toThrow(
+    'Row 2, column lastOdometerKm: 84210500 is more than the highest reading (9999999)',
+  );
+});

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { dateSchema } from '../schemas/fields';
 
 /** firestore.rules enforces the same value. */
-const MAX_ODOMETER_KM = 9_999_999;
+export const MAX_ODOMETER_KM = 9_999_999;
 
 /** Digits, or groups of three digits with one kind of separator. */
 const WHOLE_NUMBER_PATTERN = /^(\d+|\d{1,3}([.,'’\s])\d{3}(\2\d{3})*)$/;
