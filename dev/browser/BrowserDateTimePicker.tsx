@@ -9,7 +9,7 @@ export function BrowserDateTimePicker(props: DateTimePickerProps) {
   const time = toLocalTime(value.getTime());
 
   function reportInput(input: HTMLInputElement): void {
-    // The input is empty or out of range while a person types.
+    // The input is empty or out of range while the user types.
     if (input.value === '' || !input.validity.valid) return;
     const datetime =
       mode === 'date' ? toDatetime(input.value, time) : toDatetime(date, input.value);

@@ -17,7 +17,7 @@ import { createPdfViewer } from './pdfViewer';
 import { loadPersistentFiles } from './persistentFiles';
 import type { PreviewControls } from './previewWindow';
 
-function followBrowserState(connectivity: FakeConnectivity): void {
+function syncConnectivity(connectivity: FakeConnectivity): void {
   const updateConnection = (): void => connectivity.setConnected(navigator.onLine);
   updateConnection();
   window.addEventListener('online', updateConnection);
@@ -25,8 +25,8 @@ function followBrowserState(connectivity: FakeConnectivity): void {
   document.addEventListener('visibilitychange', () => connectivity.setForeground(!document.hidden));
 }
 
-/** A person sees a web link in a new tab; under automation it is only recorded. */
-function openWebLinks(links: LinkService): LinkService {
+/** Also opens an https URL in a new tab, except under WebDriver. */
+function createBrowserLinks(links: LinkService): LinkService {
   return {
     ...links,
     async openUrl(url) {
@@ -50,7 +50,7 @@ export async function createBrowserServices(): Promise<AppServices> {
   const fakes = createFakeServices({ files: await loadPersistentFiles(), images: canvasImages });
   fakes.links.initialUrl = parameters.get('link');
   fakes.system.languageCodes = navigator.languages.map((tag) => new Intl.Locale(tag).language);
-  followBrowserState(fakes.connectivity);
+  syncConnectivity(fakes.connectivity);
 
   const controls: PreviewControls = {
     ...fakes,
@@ -65,7 +65,7 @@ export async function createBrowserServices(): Promise<AppServices> {
     firebase,
     storage: AsyncStorage,
     media: createMediaStore(firebase.functions, fakes.files),
-    links: openWebLinks(fakes.links),
+    links: createBrowserLinks(fakes.links),
     dateTimePicker: { presentation: 'inline', Picker: BrowserDateTimePicker },
     camera: { ...fakes.camera, Preview: createCameraPreview(fakes.camera) },
     documents: { ...fakes.documents, PdfViewer: createPdfViewer(fakes.documents) },

@@ -7,7 +7,13 @@ import type { Locale } from '@/domain/schemas/user';
 import type { ColorScheme } from '@/services/systemServices';
 
 import { DEMO_PASSWORD, getDemoEmail, type DemoUserId } from '../demo/people';
-import { createPhonePage, openLinkOnPage, PREVIEW_URL, signInOnPage } from './previewPage';
+import {
+  createPhonePage,
+  openLinkOnPage,
+  PREVIEW_URL,
+  signInOnPage,
+  waitForLaunch,
+} from './previewPage';
 import type { Scenario } from './scenario';
 import { createScenarioContext, waitUntilSettled } from './scenarioContext';
 
@@ -84,7 +90,7 @@ export function createScenarioCapturer(
       await page.addInitScript(`window.configureShowday = ${scenario.configure}`);
     }
     await page.goto(PREVIEW_URL);
-    await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+    await waitForLaunch(page);
     if (scenario.link) await openLinkOnPage(page, scenario.link);
     await waitUntilSettled(page);
     if (scenario.isOffline) await page.context().setOffline(true);

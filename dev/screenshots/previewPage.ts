@@ -31,6 +31,10 @@ export async function createPhonePage(
   return page;
 }
 
+export async function waitForLaunch(page: Page): Promise<void> {
+  await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+}
+
 /** Signs in through the English form, and waits for the tabs. */
 export async function signInOnPage(page: Page, email: string, password: string): Promise<void> {
   await page.getByLabel('Email', { exact: true }).fill(email);

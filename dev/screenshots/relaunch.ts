@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 
 import { CACHE_KEY_PREFIX } from '@/repositories/storageKeys';
 
-import { openLinkOnPage } from './previewPage';
+import { openLinkOnPage, waitForLaunch } from './previewPage';
 import { waitUntilSettled } from './scenarioContext';
 
 const FIRESTORE_URL_PATTERN = /google\.firestore|\/databases\//;
@@ -17,7 +17,7 @@ const LONG_TEXTS_BY_DEMO_TEXT = {
 
 export async function relaunchApp(page: Page): Promise<void> {
   await page.reload();
-  await page.waitForFunction(() => window.showday?.system.isSplashScreenVisible === false);
+  await waitForLaunch(page);
 }
 
 /** Firestore's requests get no response, so the app shows only what is in its storage. */

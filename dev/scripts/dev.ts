@@ -17,7 +17,7 @@ import {
 const PREVIEW_URL = `http://localhost:${PREVIEW_PORT}`;
 const EMULATOR_PORTS = Object.values(DEV_EMULATORS.ports);
 
-/** The emulators also log the start and end of every function, which would bury these lines. */
+/** Excludes the lines that the emulators log at the start and end of every function call. */
 const RELEVANT_EMULATOR_OUTPUT = /⚠|error|Push to|reset their password/i;
 
 function printSummary(lanAddress: string | undefined): void {
