@@ -1,5 +1,3 @@
-import type { DateTimePickerService } from '@/services/systemServices';
-
 import { createFakeBiometrics, type FakeBiometrics } from './fakeBiometrics';
 import { createFakeCamera, type FakeCamera } from './fakeCamera';
 import { createFakeClock, type FakeClock } from './fakeClock';
@@ -37,14 +35,12 @@ export interface FakeServices {
 interface FakeServiceOptions {
   files?: InMemoryFileStore;
   images?: ImageSource;
-  pickerPresentation?: DateTimePickerService['presentation'];
 }
 
 /** The fakes import no React Native module, so they also run in plain Node. */
 export function createFakeServices({
   files = createInMemoryFileStore(),
   images = BLANK_IMAGES,
-  pickerPresentation = process.env.EXPO_OS === 'android' ? 'dialog' : 'inline',
 }: FakeServiceOptions = {}): FakeServices {
   const clock = createFakeClock();
   const system = createFakeSystem();
@@ -57,7 +53,9 @@ export function createFakeServices({
     system,
     links: createFakeLinks(),
     biometrics: createFakeBiometrics(),
-    dateTimePicker: createFakeDateTimePicker(pickerPresentation),
+    dateTimePicker: createFakeDateTimePicker(
+      process.env.EXPO_OS === 'android' ? 'dialog' : 'inline',
+    ),
     camera: createFakeCamera(files, images),
     documents: createFakeDocuments(files, images, clock),
     push: createFakePushService(system.createId),

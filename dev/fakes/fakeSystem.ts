@@ -1,9 +1,10 @@
+import { noop } from 'es-toolkit/function';
+
 import type { ColorScheme, SystemService } from '@/services/systemServices';
 
 export interface FakeSystem extends SystemService {
   languageCodes: string[];
   colorScheme: ColorScheme | null;
-  playedHaptics: string[];
   isSplashScreenVisible: boolean;
 }
 
@@ -12,14 +13,13 @@ export function createFakeSystem(): FakeSystem {
     appVersion: '1.0.0',
     languageCodes: ['en'],
     colorScheme: null,
-    playedHaptics: [],
     isSplashScreenVisible: true,
     createId: () => crypto.randomUUID(),
     getLanguageCodes: () => system.languageCodes,
     setColorScheme(colorScheme) {
       system.colorScheme = colorScheme;
     },
-    playHaptic: (kind) => void system.playedHaptics.push(kind),
+    playHaptic: noop,
     hideSplashScreen() {
       system.isSplashScreenVisible = false;
     },
