@@ -1,43 +1,42 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { addDays, MINUTE_MS, toDatetime, toLocalDate } from '@/domain/dates';
+import { addDays, HOUR_MS, MINUTE_MS, toDatetime } from '@/domain/dates';
 import { getShiftLink } from '@/domain/links';
 
 import { deleteDocument, seedDocument, seedUser, updateDocument } from '../support/admin';
-import { openLink, renderApp, renderSignedInApp, signIn } from '../support/app';
-import { createProject, createShift } from '../support/builders';
-import { createDevice } from '../support/device';
+import { openLink, renderSignedInApp } from '../support/app';
+import { createTimeEntry } from '../support/builders';
+import { FIXED_DATE, setFixedDate } from '../support/fixedDate';
+import { findAndPress, pressButton } from '../support/gestures';
+import { seedNightShift } from '../support/seeds';
 
 const ROW_TEXT = 'Stagehand · Gashouder';
-const SHIFT_DATE = addDays(toLocalDate(Date.now()), 3);
+const SHIFT_DATE = addDays(FIXED_DATE, 3);
 
-/** Seeds a shift from 18:00 to 02:00. */
 async function seedUserWithShift() {
   const user = await seedUser({ name: 'Noor Visser' });
-  const project = await seedDocument('projects', createProject());
-  const times = {
-    start: toDatetime(SHIFT_DATE, '18:00'),
-    end: toDatetime(addDays(SHIFT_DATE, 1), '02:00'),
-  };
-  const shift = await seedDocument(
-    'shifts',
-    createShift({ userId: user.id, projectId: project.id, notes: 'Bring gloves', ...times }),
-  );
+  const shift = await seedNightShift(SHIFT_DATE, { userId: user.id, notes: 'Bring gloves' });
   return { user, shift };
 }
 
-async function renderAppAt(user, datetime) {
-  const device = await createDevice();
-  device.clock.freezeAt(datetime);
-  await renderApp(device);
-  await signIn(user);
-  return device;
+function renderAppAt(user, datetime) {
+  return renderSignedInApp(user, ({ clock }) => clock.freezeAt(datetime));
+}
+
+/** Renders Planning with a timer that has run for `elapsedMs` since the start of the shift. */
+async function renderWithRunningTimer(elapsedMs) {
+  const { user, shift } = await seedUserWithShift();
+  await seedDocument(
+    'timeEntries',
+    createTimeEntry({ userId: user.id, shiftId: shift.id, start: shift.start, running: true }),
+  );
+  await renderAppAt(user, shift.start + elapsedMs);
 }
 
 async function openShiftDetail() {
   const { user, shift } = await seedUserWithShift();
-  const device = await renderSignedInApp(user);
+  const device = await renderSignedInApp(user, setFixedDate);
   fireEvent.press(await screen.findByText(ROW_TEXT));
   await screen.findByText('Bring gloves');
   return { device, shift };
@@ -70,17 +69,29 @@ describe('Planning', () => {
 
   it('removes a shift that is reassigned to a colleague', async () => {
     const { user, shift } = await seedUserWithShift();
-    await renderSignedInApp(user);
+    await renderSignedInApp(user, setFixedDate);
     await screen.findByText(ROW_TEXT);
     await updateDocument('shifts', shift.id, { userId: (await seedUser()).id });
     expect(await screen.findByText('No upcoming shifts')).toBeOnTheScreen();
+  });
+
+  it('opens the Hours tab from a timer that runs after the end of its shift', async () => {
+    await renderWithRunningTimer(9 * HOUR_MS);
+    fireEvent.press(await screen.findByText(/^Clocked in since .*18:00$/));
+    expect(await screen.findByRole('button', { name: 'Clock out' })).toBeOnTheScreen();
+  });
+
+  it('asks for a correction of a timer that has run more than 16 hours', async () => {
+    await renderWithRunningTimer(16 * HOUR_MS + MINUTE_MS);
+    await findAndPress('Correct entry');
+    expect(await screen.findByText('Edit entry')).toBeOnTheScreen();
   });
 });
 
 describe('Shift detail', () => {
   it("opens the address in the platform's maps app", async () => {
     const { device } = await openShiftDetail();
-    fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
+    pressButton('Open in Maps');
     const prefix = Platform.select({ ios: 'https://maps.apple.com/', android: 'geo:0,0' });
     expect(device.links.openedUrls).toEqual([`${prefix}?q=Kl%C3%B6nneplein%201%2C%20Amsterdam`]);
   });
@@ -88,7 +99,7 @@ describe('Shift detail', () => {
   it('shows an error when no maps app is installed', async () => {
     const { device } = await openShiftDetail();
     device.links.unsupportedUrlPattern = /./;
-    fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
+    pressButton('Open in Maps');
     expect(await screen.findByText('No app on this phone could open that.')).toBeOnTheScreen();
   });
 

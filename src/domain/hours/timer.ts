@@ -75,6 +75,10 @@ export function stopTimer(entry: TimeEntry, now: number): TimeEntry {
   return { ...endBreak(entry, end), end, running: false };
 }
 
+export function isLongTimer(entry: TimeEntry, now: number): boolean {
+  return now - entry.start > LONG_ENTRY_MS;
+}
+
 /**
  * Returns why `now` is doubtful as the end of the running `entry`.
  * - `tooLong`: the entry cannot be saved with this end.
@@ -88,7 +92,7 @@ export function getTimerProblem(
   const durationMs = getStopTime(entry, now) - entry.start;
   if (durationMs > MAX_ENTRY_MS) return 'tooLong';
   if (now < getLatestRecordedTime(entry)) return 'clockSetBack';
-  return durationMs > LONG_ENTRY_MS ? 'long' : null;
+  return isLongTimer(entry, now) ? 'long' : null;
 }
 
 /** Returns the current break's duration during a break, and otherwise the time worked so far. */

@@ -1,12 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import Plus from 'lucide-react-native/icons/plus';
 import { memo, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { CardList } from '@/components/CardList';
 import { EmptyState } from '@/components/EmptyState';
+import { LongTimerBanner } from '@/components/LongTimerBanner';
 import { PendingChangesBanner } from '@/components/PendingChangesBanner';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
@@ -21,10 +20,10 @@ import { useSessionQuery, type QueryStatus } from '@/hooks/useQuery';
 import { useSession } from '@/hooks/useSession';
 import { useStableList } from '@/hooks/useStableList';
 
+import { AddEntryButton } from './components/AddEntryButton';
 import { BalanceCard } from './components/BalanceCard';
 import { DeleteEntrySheet } from './components/DeleteEntrySheet';
 import { EntryRow } from './components/EntryRow';
-import { LongTimerBanner } from './components/LongTimerBanner';
 import { TimerCard } from './components/TimerCard';
 import { TimesheetCard } from './components/TimesheetCard';
 import { WeekCard } from './components/WeekCard';
@@ -97,15 +96,7 @@ const HoursContent = memo(function HoursContent({
       title={t('common.tabs.hours')}
       subtitle={<SyncStatusLine />}
       body="fixed"
-      action={
-        <Button
-          label={t('hours.addEntry')}
-          icon={Plus}
-          variant="surface"
-          size="small"
-          onPress={() => navigation.navigate('TimeEntryForm', { date: defaultDate })}
-        />
-      }
+      action={<AddEntryButton date={defaultDate} />}
     >
       <CardList
         sections={sections}
@@ -130,7 +121,7 @@ const HoursContent = memo(function HoursContent({
         }
         empty={
           shiftsWithoutHours.length === 0 && (
-            <QueryState status={status} onRetry={refresh}>
+            <QueryState isCompact status={status} onRetry={refresh}>
               <EmptyState
                 icon={Clock}
                 title={t('hours.week.emptyTitle')}

@@ -21,6 +21,7 @@ import type { ScreenProps } from '@/types/navigation';
 
 import { NextShiftCard } from './components/NextShiftCard';
 import { PlanningRow } from './components/PlanningRow';
+import { RunningTimerBanner } from './components/RunningTimerBanner';
 import { useDaySections } from './hooks/useDaySections';
 import { useGreeting } from './hooks/useGreeting';
 
@@ -55,6 +56,7 @@ export function PlanningScreen({ navigation }: ScreenProps<'Planning'>) {
         onRefresh={refresh}
         header={
           <>
+            <RunningTimerBanner nextShiftId={nextShift?.id} now={now} />
             <PendingChangesBanner />
             {nextShift && <NextShiftCard shift={nextShift} now={now} />}
           </>

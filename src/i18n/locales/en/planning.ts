@@ -8,6 +8,7 @@ export const planning = {
   currentShift: 'Current shift',
   startsIn: 'Starts in {{duration}}',
   endsIn: 'Ends in {{duration}}',
+  timerRunning: 'Clocked in since {{time}}',
   openInMaps: 'Open in Maps',
   yourCallTime: 'Your call time is {{time}}',
   empty: {

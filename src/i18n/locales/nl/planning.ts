@@ -11,6 +11,7 @@ export const planning: Translation<typeof english> = {
   currentShift: 'Huidige dienst',
   startsIn: 'Over {{duration}}',
   endsIn: 'Nog {{duration}}',
+  timerRunning: 'Ingeklokt sinds {{time}}',
   openInMaps: 'Open in Kaarten',
   yourCallTime: 'Je calltijd is {{time}}',
   empty: {

@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '@/components/Banner';
-import { useTimer } from '@/components/useTimer';
-import { LONG_ENTRY_MS } from '@/domain/hours/timer';
+import { isLongTimer } from '@/domain/hours/timer';
+
+import { Banner } from './Banner';
+import { useTimer } from './useTimer';
 
 export function LongTimerBanner({ now }: { now: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { runningEntry } = useTimer();
-  if (runningEntry === null || now - runningEntry.start <= LONG_ENTRY_MS) return null;
+  if (runningEntry === null || !isLongTimer(runningEntry, now)) return null;
 
   return (
     <Banner
