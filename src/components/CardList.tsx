@@ -14,6 +14,7 @@ import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 
 import { Divider } from './Divider';
+import { ListCell } from './ListCell';
 import { SectionHeader } from './SectionHeader';
 import { useBottomInset } from './useBottomInset';
 import { useRefreshControl } from './useRefreshControl';
@@ -94,6 +95,7 @@ export function CardList<Item extends { id: string }>({
       renderItem={renderCell}
       keyExtractor={getCellKey}
       getItemType={getCellType}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header ? <View style={styles.block}>{header}</View> : null}
       ListEmptyComponent={empty ? <View style={styles.block}>{empty}</View> : null}
       ListFooterComponent={footer ? <View style={styles.block}>{footer}</View> : null}

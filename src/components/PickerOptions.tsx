@@ -12,6 +12,7 @@ import {
 import { spacing } from '@/theme/tokens';
 
 import { CheckMark } from './CheckMark';
+import { ListCell } from './ListCell';
 import { ListRow } from './ListRow';
 import { SearchField } from './SearchField';
 import { Text } from './Text';
@@ -99,6 +100,7 @@ function SearchableOptions<Id extends string | null>({
           data={matchingOptions}
           keyExtractor={({ id }) => String(id)}
           renderItem={({ item }) => renderOption(item)}
+          CellRendererComponent={ListCell}
           renderScrollComponent={renderScrollComponent}
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
