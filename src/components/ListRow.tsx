@@ -16,6 +16,8 @@ import { Touchable } from './Touchable';
 
 interface ListRowProps extends AccessibilityProps {
   title: string;
+  /** A figure on the title's line. Unlike `trailing`, it leaves the lines below their full width. */
+  value?: string;
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -29,6 +31,7 @@ interface ListRowProps extends AccessibilityProps {
 
 export function ListRow({
   title,
+  value,
   subtitle,
   leading,
   trailing,
@@ -41,13 +44,25 @@ export function ListRow({
 }: ListRowProps) {
   const { colors } = useTheme();
 
+  const titleText = (
+    <Text variant="rowTitle" style={[value !== undefined && styles.titleBesideValue, titleStyle]}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       <View style={styles.texts}>
-        <Text variant="rowTitle" style={titleStyle}>
-          {title}
-        </Text>
+        {value === undefined ? (
+          titleText
+        ) : (
+          <View style={styles.titleLine}>
+            {titleText}
+            <Text variant="rowTitle" isTabular>
+              {value}
+            </Text>
+          </View>
+        )}
         {subtitle ? (
           <Text variant="caption" color="secondary">
             {subtitle}
@@ -86,6 +101,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1, gap: 2 },
+  titleLine: { flexDirection: 'row', gap: spacing.sm },
+  titleBesideValue: { flex: 1 },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

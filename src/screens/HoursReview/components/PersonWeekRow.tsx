@@ -10,7 +10,6 @@ import { StyleSheet, View } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Badge } from '@/components/Badge';
 import { ListRow } from '@/components/ListRow';
-import { Text } from '@/components/Text';
 import { selectUnreviewedEntries, type PersonWeek } from '@/domain/review/personWeeks';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -38,13 +37,9 @@ export const PersonWeekRow = memo(function PersonWeekRow({
   return (
     <ListRow
       title={name}
+      value={formatDuration(workedMinutes)}
       subtitle={details.filter(Boolean).join(' · ')}
       leading={<Avatar userId={userId} name={name} />}
-      trailing={
-        <Text variant="rowTitle" isTabular>
-          {formatDuration(workedMinutes)}
-        </Text>
-      }
       hasChevron={false}
       onPress={() => navigation.navigate('PersonHoursReview', { userId, weekStartDate })}
     >

@@ -27,15 +27,9 @@ export function ReviewEntryRow({ entry, onPress }: ReviewEntryRowProps) {
   return (
     <ListRow
       title={useProjectName(entry.projectId)}
+      value={entry.running ? undefined : formatDuration(calculateWorkedMinutes(entry))}
       subtitle={useEntryTimes(entry)}
       leading={<DateColumn date={entry.date} />}
-      trailing={
-        !entry.running && (
-          <Text variant="rowTitle" isTabular>
-            {formatDuration(calculateWorkedMinutes(entry))}
-          </Text>
-        )
-      }
       hasChevron={false}
       onPress={onPress}
     >

@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Timer from 'lucide-react-native/icons/timer';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Button, type ButtonProps } from '@/components/Button';
 import { FormSheet } from '@/components/FormSheet';
 import { FormTextField } from '@/components/FormTextField';
 import { Text } from '@/components/Text';
@@ -17,6 +18,8 @@ import { useFormatters } from '@/i18n/useFormatters';
 
 import { useReviewEntries } from '../hooks/useReviewEntries';
 
+type ReviewStatus = TimeEntry['reviewStatus'];
+
 interface ReviewSheetProps {
   entry: TimeEntry;
   onClose: () => void;
@@ -27,11 +30,12 @@ export function ReviewSheet({ entry, onClose }: ReviewSheetProps) {
   const { formatDate } = useFormatters();
   const times = useEntryTimes(entry);
   const { isRunning, reviewEntries } = useReviewEntries();
+  const [submittedStatus, setSubmittedStatus] = useState<ReviewStatus | null>(null);
   const { control, formState, getValues, setError, clearErrors } = useForm({
     defaultValues: { comment: entry.reviewComment ?? '' },
   });
 
-  async function submitReview(reviewStatus: TimeEntry['reviewStatus']): Promise<void> {
+  async function submitReview(reviewStatus: ReviewStatus): Promise<void> {
     const comment = getValues('comment').trim();
     if (reviewStatus === 'flagged' && comment === '') {
       return setError('comment', { message: t('review.commentRequired') });
@@ -39,8 +43,18 @@ export function ReviewSheet({ entry, onClose }: ReviewSheetProps) {
     // The comment of a flag does not carry over to the review that settles it.
     const isSettlingFlag = entry.reviewStatus === 'flagged' && reviewStatus !== 'flagged';
     const keepsComment = !isSettlingFlag || formState.isDirty;
+    setSubmittedStatus(reviewStatus);
     const failure = await reviewEntries([entry], reviewStatus, keepsComment ? comment : undefined);
     if (failure === null || isDocumentOutdated(failure)) onClose();
+  }
+
+  function getButtonProps(reviewStatus: ReviewStatus): ButtonProps {
+    return {
+      label: t(`review.actions.${reviewStatus}`),
+      isLoading: isRunning && reviewStatus === submittedStatus,
+      isDisabled: isRunning && reviewStatus !== submittedStatus,
+      onPress: () => void submitReview(reviewStatus),
+    };
   }
 
   return (
@@ -65,28 +79,10 @@ export function ReviewSheet({ entry, onClose }: ReviewSheetProps) {
             maxLength={MAX_TEXT_LENGTH}
             onChangeText={() => clearErrors()}
           />
-          <Button
-            label={t('review.actions.reviewed')}
-            icon={Check}
-            isDisabled={isRunning}
-            onPress={() => void submitReview('reviewed')}
-          />
-          <Button
-            label={t('review.actions.flagged')}
-            icon={Flag}
-            variant="tinted"
-            tone="danger"
-            isDisabled={isRunning}
-            onPress={() => void submitReview('flagged')}
-          />
+          <Button {...getButtonProps('reviewed')} icon={Check} />
+          <Button {...getButtonProps('flagged')} icon={Flag} variant="tinted" tone="danger" />
           {entry.reviewStatus !== 'none' && (
-            <Button
-              label={t('review.actions.none')}
-              variant="plain"
-              size="small"
-              isDisabled={isRunning}
-              onPress={() => void submitReview('none')}
-            />
+            <Button {...getButtonProps('none')} variant="plain" size="small" />
           )}
         </>
       )}
