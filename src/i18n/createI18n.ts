@@ -1,3 +1,4 @@
+import { lowerFirst } from 'es-toolkit/string';
 import { createInstance, type i18n } from 'i18next';
 
 import type { Locale } from '@/domain/schemas/user';
@@ -25,5 +26,7 @@ export function createI18n(locale: Locale): i18n {
     // Messages are rendered as native text, never as HTML.
     interpolation: { escapeValue: false },
   });
+  // A formatted date starts with a capital, which a Dutch weekday loses inside a sentence.
+  instance.services.formatter?.add('lowerFirst', lowerFirst);
   return instance;
 }

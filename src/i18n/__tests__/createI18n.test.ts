@@ -6,7 +6,7 @@ import { englishMessages } from '../locales/englishMessages';
 
 function listPlaceholders(messages) {
   return mapValues(flattenObject(messages), (text) =>
-    [...new Set(String(text).match(/{{\w+}}/g))].sort(),
+    [...new Set(String(text).match(/{{\w+/g))].sort(),
   );
 }
 
@@ -21,6 +21,12 @@ describe('createI18n', () => {
   it('does not escape interpolated text', () => {
     expect(createI18n('en').t('planning.callsheet.call', { name: "O'Neil & <Co>" })).toBe(
       "Call O'Neil & <Co>",
+    );
+  });
+
+  it('writes a Dutch weekday in lower case inside a sentence', () => {
+    expect(createI18n('nl').t('schedule.editor.saved', { count: 1, date: 'Di 12 jan' })).toBe(
+      'Dienst opgeslagen voor di 12 jan',
     );
   });
 
