@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Availability } from '@/domain/schemas/request';
 
-/** Returns a function that gives a day's kind, times and reason as one line. */
+/** Returns a function that gives a day's kind and times, with its reason on a second line. */
 export function useDescribeAvailability(): (day: Availability) => string {
   const { t } = useTranslation();
 
@@ -11,6 +11,6 @@ export function useDescribeAvailability(): (day: Availability) => string {
       from !== null && to !== null
         ? t('availability.availableBetween', { from, to })
         : t(`availability.kinds.${kind}`);
-    return [kindText, reason].filter(Boolean).join(' · ');
+    return [kindText, reason].filter(Boolean).join('\n');
   };
 }

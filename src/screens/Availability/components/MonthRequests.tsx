@@ -11,6 +11,7 @@ import { listAvailabilityPeriods } from '@/domain/availability/periods';
 import type { DateRange } from '@/domain/availability/selection';
 import type { Availability } from '@/domain/schemas/request';
 import { useDescribeAvailability } from '@/hooks/useDescribeAvailability';
+import { useMutations } from '@/hooks/useMutations';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
@@ -26,22 +27,26 @@ export function MonthRequests({ days, today, onSelect }: MonthRequestsProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
   const describeAvailability = useDescribeAvailability();
+  // Days are sent one by one, and a period counts as unsent until its last one has arrived.
+  const unsentIds = new Set(useMutations('pending').map(({ documentId }) => documentId));
 
   return (
     <Section title={t('availability.requests')}>
       <RowCard>
-        {listAvailabilityPeriods(days).map(({ from, to, days: [firstDay] }) => (
+        {listAvailabilityPeriods(days).map(({ from, to, days: periodDays }) => (
           <ListRow
             key={from}
             title={formatDateRange(from, to, 'short')}
-            subtitle={describeAvailability(firstDay)}
-            leading={<IconSquare {...KIND_APPEARANCES[firstDay.kind]} />}
+            subtitle={describeAvailability(periodDays[0])}
+            leading={<IconSquare {...KIND_APPEARANCES[periodDays[0].kind]} />}
             onPress={
               to < today ? undefined : () => onSelect({ from: from < today ? today : from, to })
             }
           >
             <View style={styles.decision}>
-              <DecisionSummary day={firstDay} />
+              <DecisionSummary
+                day={periodDays.find(({ id }) => unsentIds.has(id)) ?? periodDays[0]}
+              />
             </View>
           </ListRow>
         ))}
