@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { CardList, type CardListSection } from '@/components/CardList';
@@ -91,7 +91,12 @@ export function CompanyScheduleScreen({ navigation }: ScreenProps<'CompanySchedu
               selectedDate={date}
               onSelect={setDate}
             />
-            <View style={styles.chips}>
+            <ScrollView
+              horizontal
+              showsHorizontalScrollIndicator={false}
+              style={styles.chips}
+              contentContainerStyle={styles.chipsContent}
+            >
               <ProjectFilter
                 shifts={week.shifts}
                 projectId={filter.projectId}
@@ -104,7 +109,7 @@ export function CompanyScheduleScreen({ navigation }: ScreenProps<'CompanySchedu
               {date !== today && (
                 <FilterChip label={t('common.today')} onPress={() => setDate(today)} />
               )}
-            </View>
+            </ScrollView>
             {isLoaded && <PlannerOfflineBanner />}
             {isLoaded && (warningsStatus === 'offline' || warningsStatus === 'error') && (
               <Banner tone="warning" message={t('schedule.warnings.missing')} />
@@ -171,5 +176,6 @@ function renderItem(item: ScheduleItem): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: { marginHorizontal: -spacing.lg },
+  chipsContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });
