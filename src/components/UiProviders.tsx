@@ -15,7 +15,7 @@ import { themes } from '@/theme/themes';
 import { ThemeContext } from '@/theme/useTheme';
 
 import { SheetProvider } from './SheetProvider';
-import { Toasters } from './toasts';
+import { ToastProvider } from './ToastProvider';
 
 interface UiProvidersProps {
   colorScheme: ColorScheme;
@@ -36,8 +36,9 @@ export function UiProviders({ colorScheme, locale, children }: UiProvidersProps)
             <I18nextProvider i18n={i18n}>
               <FormattersContext value={formatters}>
                 <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-                <SheetProvider>{children}</SheetProvider>
-                <Toasters />
+                <ToastProvider>
+                  <SheetProvider>{children}</SheetProvider>
+                </ToastProvider>
               </FormattersContext>
             </I18nextProvider>
           </ThemeContext>
