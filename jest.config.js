@@ -78,11 +78,7 @@ function createEmulatorProject(displayName, options, testPattern) {
     displayName,
     testMatch: [`<rootDir>/tests/${testPattern}`],
     resolver: `${SUPPORT}/emulatorResolver.js`,
-    setupFilesAfterEnv: [
-      ...(options.setupFilesAfterEnv ?? []),
-      `${SUPPORT}/setUpEmulators.js`,
-      `${SUPPORT}/retryFailedTests.js`,
-    ],
+    setupFilesAfterEnv: [...(options.setupFilesAfterEnv ?? []), `${SUPPORT}/setUpEmulators.js`],
   };
 }
 

@@ -26,6 +26,7 @@ import { createEmulatorAdmin } from '../../dev/emulators/emulatorAdmin';
 import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import { createUser } from './builders';
 import { registerCleanup } from './cleanup';
+import { runWithEmulatorLock } from './emulatorLock';
 
 // These helpers bypass the security rules, as the company's platform does. Triggers still run.
 
@@ -35,6 +36,10 @@ const getAdmin = once(() => createEmulatorAdmin(TEST_EMULATORS));
 
 function getReference(collection: CollectionName, id: string): DocumentReference {
   return doc(getAdmin().firestore, collection, id);
+}
+
+function commitWrite(write: () => Promise<void>): Promise<void> {
+  return runWithEmulatorLock('commit', write);
 }
 
 /** Every app launch downloads these collections, so leftovers would slow down each later test. */
@@ -61,7 +66,7 @@ function registerDeletion(collection: CollectionName, documents: { id: string }[
 /** Creates an account that signs in with `TEST_PASSWORD`. */
 export async function seedUser(overrides: Partial<User> = {}): Promise<User> {
   const user = createUser(overrides);
-  await getAdmin().createAccount(user, TEST_PASSWORD);
+  await commitWrite(() => getAdmin().createAccount(user, TEST_PASSWORD));
   registerDeletion('profiles', [user]);
   return user;
 }
@@ -80,7 +85,7 @@ export async function seedDocuments<Name extends CollectionName>(
   collection: Name,
   documents: DocumentOf<Name>[],
 ): Promise<DocumentOf<Name>[]> {
-  await getAdmin().writeDocuments(collection, documents);
+  await commitWrite(() => getAdmin().writeDocuments(collection, documents));
   registerDeletion(collection, documents);
   return documents;
 }
@@ -99,7 +104,7 @@ export function seedRawDocument(
   id: string,
   fields: Fields,
 ): Promise<void> {
-  return setDoc(getReference(collection, id), encodeFields(fields));
+  return commitWrite(() => setDoc(getReference(collection, id), encodeFields(fields)));
 }
 
 /** Changes only `changes`: `updatedAt` stays the same unless it is one of them. */
@@ -108,11 +113,11 @@ export function updateDocument<Name extends CollectionName>(
   id: string,
   changes: Partial<DocumentOf<Name>>,
 ): Promise<void> {
-  return updateDoc(getReference(collection, id), encodeFields(changes));
+  return commitWrite(() => updateDoc(getReference(collection, id), encodeFields(changes)));
 }
 
 export function deleteDocument(collection: CollectionName, id: string): Promise<void> {
-  return deleteDoc(getReference(collection, id));
+  return commitWrite(() => deleteDoc(getReference(collection, id)));
 }
 
 /** Returns the stored fields, including those that the schema does not know. */

@@ -3,6 +3,7 @@ import { connect, createServer, type AddressInfo, type Server, type Socket } fro
 import { setTimeout } from 'node:timers';
 
 import { LOOPBACK_HOST, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
+import { createRequestScheduler } from './requestScheduler';
 import { createWebChannelTracker, TERMINATE_REQUEST_PATTERN } from './webChannels';
 
 /**
@@ -45,6 +46,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   const webChannels = createWebChannelTracker(targetPorts.firestore);
+  const scheduler = createRequestScheduler();
   const listenResponses: Promise<unknown>[] = [];
   let mode: ProxyMode = 'pass';
   let latencyMs = 0;
@@ -79,6 +81,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     client.on('data', (data: Buffer) => {
       const request = data.toString('latin1');
       if (TERMINATE_REQUEST_PATTERN.test(request)) {
+        scheduler.cancelAttaches();
         void webChannels.terminateChannel(request);
         client.end('HTTP/1.1 200 OK\r\nconnection: close\r\ncontent-length: 0\r\n\r\n');
         return;
@@ -90,13 +93,16 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
       scheduleTransfer(() => {
         if (listenRequest === '' && LISTEN_POST_PATTERN.test(request)) keepUntilResponse(target);
         if (LISTEN_POST_PATTERN.test(listenRequest || request)) listenRequest += request;
+        scheduler.scheduleRequest(request, target);
         target.write(data);
         webChannels.recordRequest(listenRequest);
       });
     });
     target.on('data', (data: Buffer) => {
+      const response = data.toString('latin1');
+      scheduler.recordResponse(response);
       if (listenRequest !== '') {
-        listenResponse += data.toString('latin1');
+        listenResponse += response;
         webChannels.recordRequest(listenRequest, listenResponse);
       }
       if (onDropped === null) {
@@ -124,7 +130,12 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
   }
 
   function resetConnections(): void {
-    for (const socket of sockets) socket.resetAndDestroy();
+    scheduler.cancelAttaches();
+    for (const socket of sockets) {
+      // A reset during a shutdown fails with EINVAL and leaves the socket's handle open.
+      if (socket.writableEnded) socket.destroy();
+      else socket.resetAndDestroy();
+    }
   }
 
   return {
