@@ -75,8 +75,10 @@ describe.each([...UNAUTHORIZED_USER_IDS, null])('unauthorized user %s', (userId)
     }
   });
 
-  it('is denied a get of a missing document', async () => {
-    await expectDenied(getClient(userId).getDocument('timeEntries/missing'));
+  it('is denied a get of a missing document in every collection', async () => {
+    for (const collection of ALL_COLLECTIONS) {
+      await expectDenied(getClient(userId).getDocument(getPath(collection, ownerId)));
+    }
   });
 
   it('is denied a create', async () => {
@@ -131,6 +133,8 @@ describe('writes', () => {
       ['an unknown field', { approved: true }],
       ['a device time as updatedAt', { updatedAt: new Date(0) }],
       ['21 recentMutationIds', { recentMutationIds: Array(21).fill('mutation') }],
+      ['recentMutationIds that is a string', { recentMutationIds: 'mutation' }],
+      ['recentMutationIds of 4001 characters', { recentMutationIds: ['a'.repeat(4001)] }],
     ])('is denied with %s', async (_description, fields) => {
       await expectDenied(getClient('crew').createDocument(path, fields));
     });

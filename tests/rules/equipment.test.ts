@@ -9,18 +9,24 @@ describe('damageReports', () => {
     { itemId: null, vehicleId: 'truck' },
     { photoPath: 'damageReports/crew/file-1.jpg' },
     { description: 'Dents' },
+    { severity: 'low' },
+    { severity: 'high' },
   ])('allows a report with %j', async (fields) => {
     await expectAllowed(getClient('crew').createDocument(path, fields));
   });
 
   it.each([
     { itemId: null },
+    { itemId: '' },
     { vehicleId: 'truck' },
+    { description: 12345 },
     { description: 'Dent' },
     { description: '  Dent  ' },
     { severity: 'critical' },
     { photoPath: 'damageReports/colleague/file-1.jpg' },
     { photoPath: 'receipts/crew/file-1.jpg' },
+    { photoPath: 1 },
+    { createdAt: 'today' },
     { resolvedAt: new Date(0) },
   ])('denies a report with %j', async (fields) => {
     await expectDenied(getClient('crew').createDocument(path, fields));
@@ -44,7 +50,10 @@ describe('odometerLogs with a last reading of 199105 km', () => {
     await expectAllowed(getClient('crew').createDocument('odometerLogs/second', { km: 199_300 }));
   });
 
-  it('denies a reading of a vehicle that does not exist', async () => {
-    await expectDenied(getClient('crew').createDocument(path, { vehicleId: 'missing' }));
-  });
+  it.each([{ vehicleId: 'missing' }, { vehicleId: '' }, { date: '15-01-2027' }])(
+    'denies a reading with %j',
+    async (fields) => {
+      await expectDenied(getClient('crew').createDocument(path, fields));
+    },
+  );
 });

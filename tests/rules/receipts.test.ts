@@ -9,6 +9,7 @@ it.each([
   ['a total 2 cents below the sum', { total: 60.48 }],
   ['whole amounts', { total: 121, net21: 100, vat21: 21 }],
   ['a deposit', { total: 11.05, net9: 10, vat9: 0.9, net21: 0, vat21: 0, nonVatAmount: 0.15 }],
+  ['a project', { projectId: 'gala' }],
   ['a refund', { total: -60.5, net21: -50, vat21: -10.5 }],
 ])('allows a receipt with %s', async (_description, fields) => {
   await expectAllowed(getClient('crew').createDocument(PATH, fields));
@@ -19,6 +20,11 @@ it.each([
   ['a total 3 cents below the sum', { total: 60.47 }],
   ['a total that is a string', { total: '60.50' }],
   ['a total that is NaN', { total: NaN }],
+  ['a total of 1000000000', { total: 1e9, net21: 1e9 - 1, vat21: 1 }],
+  ['a projectId that is a path', { projectId: 'projects/gala' }],
+  ['a day-first date', { date: '15-01-2027' }],
+  ['a note of 2001 characters', { note: 'a'.repeat(2001) }],
+  ['a createdAt that is a number', { createdAt: 0 }],
   ['status draft', { status: 'draft' }],
   ['status processed', { status: 'processed' }],
   ['an unknown payment method', { paidWith: 'cash' }],
@@ -30,6 +36,13 @@ it.each([
 ])('denies a receipt with %s', async (_description, fields) => {
   await expectDenied(getClient('crew').createDocument(PATH, fields));
 });
+
+it.each(['net9', 'vat9', 'net21', 'vat21', 'nonVatAmount'])(
+  'denies a receipt whose %s is null',
+  async (field) => {
+    await expectDenied(getClient('crew').createDocument(PATH, { [field]: null }));
+  },
+);
 
 it('allows editing a receipt whose pdfPath the platform stored', async () => {
   await seedDocument(PATH, { pdfPath: 'archive/2026/17.pdf' });

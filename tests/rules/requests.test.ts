@@ -20,6 +20,7 @@ describe('availability', () => {
     { kind: 'partial', from: '9:00', to: '17:00' },
     { kind: 'partial', from: '09:00', to: '24:00' },
     { kind: 'available', from: '09:00', to: '17:00' },
+    { kind: 'available', to: '17:00' },
     { status: 'accepted' },
     { decisionComment: 'Fine' },
     { reason: null },
@@ -33,6 +34,12 @@ describe('availability', () => {
       await expectDenied(getClient('crew').createDocument(`availability/${id}`));
     },
   );
+
+  it('denies a day-first date that matches the document id', async () => {
+    await expectDenied(
+      getClient('crew').createDocument('availability/crew_15-01-2027', { date: '15-01-2027' }),
+    );
+  });
 
   it("denies a get of a colleague's missing day", async () => {
     await expectDenied(getClient('colleague').getDocument(path));
@@ -64,6 +71,8 @@ describe('leaveRequests', () => {
   });
 
   it.each([
+    { from: '15-01-2027' },
+    { to: '2027-1-20' },
     { to: '2027-01-14' },
     { hours: -8 },
     { hours: '8' },
@@ -76,6 +85,11 @@ describe('leaveRequests', () => {
   it('allows changing a pending request', async () => {
     await seedDocument(path);
     await expectAllowed(getClient('crew').updateDocument(path, { hours: 24 }));
+  });
+
+  it('denies changing a pending request to negative hours', async () => {
+    await seedDocument(path);
+    await expectDenied(getClient('crew').updateDocument(path, { hours: -8 }));
   });
 
   it('allows withdrawing a pending request', async () => {

@@ -16,6 +16,7 @@ import {
 
 import type { Fields } from '@/domain/collections';
 
+import { registerCleanup } from '../support/cleanup';
 import { createStoredFields } from '../support/server/storedFields';
 import {
   getTokenClaims,
@@ -73,8 +74,8 @@ export function setUpRulesTest(name: string) {
   beforeAll(async () => {
     const rules = readFileSync('firestore.rules', 'utf8');
     environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
+    registerCleanup(() => environment.cleanup());
   });
-  afterAll(() => environment.cleanup());
 
   /** Returns the client of a test user, or a signed-out client for null. */
   const getClient = memoize((userId: TestUserId | null) => {

@@ -24,6 +24,8 @@ describe('limits', () => {
     ['a duration of exactly 24 hours', createPeriod(DAY_MS)],
     ['a break 1 minute shorter than the duration', createPeriod(HOUR_MS, 59)],
     ['a note of 2000 characters', { note: 'é'.repeat(2000) }],
+    ['a project and a shift', { projectId: 'gala', shiftId: 'shift' }],
+    ['an entry that was deleted before it was sent', { deleted: true }],
     ['a leap day', { date: '2028-02-29' }],
     ['a date with leading zeros', { date: '2027-08-09' }],
   ])('allows %s', async (_description, fields) => {
@@ -43,6 +45,9 @@ describe('limits', () => {
     ['a date that does not exist', { date: '2027-02-30' }],
     ['a day-first date', { date: '15-01-2027' }],
     ['an empty projectId', { projectId: '' }],
+    ['an empty shiftId', { shiftId: '' }],
+    ['a running that is a string', { running: 'no' }],
+    ['a deleted that is a string', { deleted: 'no' }],
     ['a note of 2001 characters', { note: 'a'.repeat(2001) }],
     ['a missing field', { note: undefined }],
     ['reviewStatus reviewed', { reviewStatus: 'reviewed' }],
@@ -68,6 +73,11 @@ describe('review fields', () => {
     { breakMinutes: 0 },
     { note: 'Edited' },
     { projectId: 'gala' },
+    { shiftId: 'shift' },
+    { end: new Date(START + HOUR_MS) },
+    { breakStartedAt: new Date(START) },
+    { reviewComment: 'Fine' },
+    { deleted: 'yes' },
     createPeriod(HOUR_MS, 30),
   ])('denies setting %j while the review stays', async (fields) => {
     await seedDocument(PATH, { reviewStatus: 'reviewed' });
@@ -119,6 +129,10 @@ describe('without a running entry', () => {
     );
   });
 
+  it.each(['missing', ''])('denies the runningTimeEntryId %j of no entry', async (entryId) => {
+    await expectDenied(getClient('crew').commitWrites(createPointerWrite(entryId)));
+  });
+
   it('denies a runningTimeEntryId of a finished entry', async () => {
     await seedDocument(PATH);
     await expectDenied(getClient('crew').commitWrites(createPointerWrite('entry')));
@@ -150,6 +164,10 @@ describe('with a running entry', () => {
 
   it('allows starting a break', async () => {
     await expectAllowed(getClient('crew').updateDocument(PATH, { breakStartedAt: new Date() }));
+  });
+
+  it('denies a break of 1000000 minutes', async () => {
+    await expectDenied(getClient('crew').updateDocument(PATH, { breakMinutes: 1_000_000 }));
   });
 
   it.each([
