@@ -3,16 +3,13 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { deactivateUser, seedUser } from '../support/admin';
 import { renderApp, renderSignedInApp, submitSignIn } from '../support/app';
 import { createDevice } from '../support/device';
+import { pressButton } from '../support/gestures';
 
 async function launchEmptyInstall() {
   const device = await createDevice();
   await renderApp(device);
   await screen.findByLabelText('Email');
   return device;
-}
-
-function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 describe('sign-in', () => {

@@ -1,15 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { pickDate } from '../support/gestures';
+import { renderSignedInApp } from '../support/app';
+import { pickDate, pressButton } from '../support/gestures';
 import {
   fillNewShift,
   renderCompanySchedule,
-  renderOnScheduleDate,
   saveAndClose,
-  seedNamedProject,
-  seedNamedUser,
+  setScheduleDate,
 } from '../support/schedule';
+import { seedNamedProject, seedNamedUser } from '../support/seeds';
 import { waitUntil } from '../support/waitUntil';
 
 const MAPS_URLS = {
@@ -28,7 +28,7 @@ async function planShifts(dates) {
     await saveAndClose();
   }
   await plannerDevice.quit();
-  return renderOnScheduleDate(crewMember);
+  return renderSignedInApp(crewMember, setScheduleDate);
 }
 
 it("lists a planner's two shifts under two day headers", async () => {
@@ -47,6 +47,6 @@ it("opens the planner's address in the platform's maps app", async () => {
   const device = await planShifts(['2031-03-13']);
   fireEvent.press(await screen.findByText('09:00'));
   await screen.findByText('Project details');
-  fireEvent.press(screen.getByRole('button', { name: 'Open in Maps' }));
+  pressButton('Open in Maps');
   await waitUntil(() => expect(device.links.openedUrls).toEqual([MAPS_URLS[Platform.OS]]));
 });

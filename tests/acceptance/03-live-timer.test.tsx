@@ -4,17 +4,10 @@ import * as textModule from '@/components/Text';
 import { HOUR_MS, MINUTE_MS } from '@/domain/dates';
 
 import { seedDocument, seedUser } from '../support/admin';
-import { restartApp } from '../support/app';
+import { renderApp } from '../support/app';
 import { createProject, createShift } from '../support/builders';
-import { pickTime } from '../support/gestures';
-import {
-  HOURS_NOW,
-  openHoursTab,
-  pressButton,
-  readTimeEntries,
-  renderHoursTab,
-} from '../support/hours';
-import { waitUntil } from '../support/waitUntil';
+import { pickTime, pressButton } from '../support/gestures';
+import { HOURS_NOW, openHoursTab, renderHoursTab, waitForSingleEntry } from '../support/hours';
 
 async function renderRunningTimer(elapsedMs) {
   const user = await seedUser();
@@ -27,10 +20,6 @@ async function clockIn() {
   await screen.findByRole('button', { name: 'Clock out' });
 }
 
-function waitForSingleEntry(user, fields) {
-  return waitUntil(async () => expect(await readTimeEntries(user)).toMatchObject([fields]));
-}
-
 afterEach(() => jest.restoreAllMocks());
 
 describe('live timer', () => {
@@ -41,7 +30,7 @@ describe('live timer', () => {
 
     await device.quit();
     device.clock.advanceBy(10 * MINUTE_MS);
-    await restartApp(device);
+    await renderApp(device);
     await openHoursTab();
     expect(screen.getByText('0:10:00')).toBeOnTheScreen();
     expect(screen.getByTestId('week-total')).toHaveTextContent('0h');

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { seedDocument, seedUser } from '../support/admin';
+import { queryDocuments, seedDocument, seedUser } from '../support/admin';
 import { createProject, createShift } from '../support/builders';
-import { pickTime } from '../support/gestures';
-import { pressButton, readTimeEntries, renderHoursTab } from '../support/hours';
+import { findAndPress, pickTime, pressButton } from '../support/gestures';
+import { renderHoursTab, waitForSingleEntry } from '../support/hours';
+import { waitForDocuments } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
 const MORNING = { start: Date.parse('2027-01-13T08:00'), end: Date.parse('2027-01-13T12:00') };
@@ -22,13 +23,13 @@ describe('time entry form', () => {
     const { user } = await fillNewEntry('17:00', '09:00');
     pressButton('Save');
     expect(await screen.findByText('End must be after start.')).toBeOnTheScreen();
-    expect(await readTimeEntries(user)).toEqual([]);
+    expect(await queryDocuments('timeEntries', { userId: user.id })).toEqual([]);
   });
 
   it('offers the next day for an end before the start', async () => {
     await fillNewEntry('22:30', '01:15');
     pressButton('Save');
-    fireEvent.press(await screen.findByRole('button', { name: 'It ends the next day' }));
+    await findAndPress('It ends the next day');
     await waitUntil(() =>
       expect(screen.queryByText('End must be after start.')).not.toBeOnTheScreen(),
     );
@@ -40,7 +41,7 @@ describe('time entry form', () => {
     const { user } = await fillNewEntry('11:00', '13:00', [MORNING]);
     expect(screen.getByText('No project\nWed 13 Jan · 08:00 – 12:00')).toBeOnTheScreen();
     pressButton('Save');
-    await waitUntil(async () => expect(await readTimeEntries(user)).toHaveLength(2));
+    await waitForDocuments('timeEntries', { userId: user.id }, [{}, {}]);
   });
 
   it('stays open with an error when the disk write fails', async () => {
@@ -69,11 +70,7 @@ describe('time entry form', () => {
     );
     await renderHoursTab(user);
     fireEvent.press(await screen.findByText('Add hours for this shift'));
-    fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
-    await waitUntil(async () =>
-      expect(await readTimeEntries(user)).toMatchObject([
-        { ...MORNING, shiftId: shift.id, projectId: project.id },
-      ]),
-    );
+    await findAndPress('Save');
+    await waitForSingleEntry(user, { ...MORNING, shiftId: shift.id, projectId: project.id });
   });
 });

@@ -1,8 +1,8 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedUser } from '../support/admin';
-import { swipeLeft } from '../support/gestures';
-import { pressButton, readTimeEntries, renderHoursTab } from '../support/hours';
+import { findAndPress, pressButton, swipeLeft } from '../support/gestures';
+import { renderHoursTab, waitForSingleEntry } from '../support/hours';
 import { waitUntil } from '../support/waitUntil';
 
 const ENTRY = { start: Date.parse('2027-01-11T08:00'), end: Date.parse('2027-01-11T18:00') };
@@ -16,12 +16,8 @@ async function renderEntry() {
 
 async function confirmDelete() {
   pressButton('Delete');
-  fireEvent.press(await screen.findByRole('button', { name: 'Delete entry' }));
+  await findAndPress('Delete entry');
   await screen.findByText('Entry deleted');
-}
-
-function waitForDeleted(user, deleted) {
-  return waitUntil(async () => expect(await readTimeEntries(user)).toMatchObject([{ deleted }]));
 }
 
 describe('deleting a time entry', () => {
@@ -34,26 +30,26 @@ describe('deleting a time entry', () => {
     expect(screen.queryByText(ROW_TEXT)).not.toBeOnTheScreen();
     expect(screen.getByTestId('week-total')).toHaveTextContent('0h');
     expect(screen.getByRole('button', { name: /Overtime/ })).toHaveTextContent(/0h/);
-    await waitForDeleted(user, true);
+    await waitForSingleEntry(user, { deleted: true });
   });
 
   it('restores the entry on Undo after the delete has synced', async () => {
     const user = await renderEntry();
     swipeLeft(screen.getByText(ROW_TEXT));
     await confirmDelete();
-    await waitForDeleted(user, true);
+    await waitForSingleEntry(user, { deleted: true });
     pressButton('Undo');
 
     expect(await screen.findByText(ROW_TEXT)).toBeOnTheScreen();
     expect(screen.getByTestId('week-total')).toHaveTextContent('10h');
-    await waitForDeleted(user, false);
+    await waitForSingleEntry(user, { deleted: false });
   });
 
   it('keeps the entry when the confirmation is cancelled', async () => {
     await renderEntry();
     swipeLeft(screen.getByText(ROW_TEXT));
     pressButton('Delete');
-    fireEvent.press(await screen.findByRole('button', { name: 'Cancel' }));
+    await findAndPress('Cancel');
     expect(await screen.findByText(ROW_TEXT)).toBeOnTheScreen();
   });
 
@@ -62,6 +58,6 @@ describe('deleting a time entry', () => {
     fireEvent.press(screen.getByText(ROW_TEXT));
     await screen.findByText('Edit entry');
     await confirmDelete();
-    await waitFor(() => expect(screen.getByTestId('week-total')).toHaveTextContent('0h'));
+    await waitUntil(() => expect(screen.getByTestId('week-total')).toHaveTextContent('0h'));
   });
 });

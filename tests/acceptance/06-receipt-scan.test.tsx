@@ -1,14 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { toDatetime, toLocalDate } from '@/domain/dates';
+import { toDatetime } from '@/domain/dates';
 import { MAX_MEDIA_BYTES } from '@/domain/media';
 
 import { seedDocument, seedUser } from '../support/admin';
-import { openLink, renderSignedInApp, restartApp } from '../support/app';
+import { renderApp, renderAppAtLink, restartApp } from '../support/app';
 import { createProject, createReceipt, createShift } from '../support/builders';
+import { FIXED_DATE, setFixedDate } from '../support/fixedDate';
+import { findAndPress, pressButton } from '../support/gestures';
 import {
   openReceiptList,
-  pressButton,
   renderReceiptList,
   scanReceipt,
   submitReceipt,
@@ -19,7 +20,7 @@ import { waitUntil } from '../support/waitUntil';
 
 async function importFile(name: RegExp) {
   pressButton('Import a photo or PDF');
-  fireEvent.press(await screen.findByRole('button', { name }));
+  await findAndPress(name);
 }
 
 describe('Receipt scan', () => {
@@ -50,12 +51,15 @@ describe('Receipt scan', () => {
 
     await device.quit();
     device.goOnline();
-    await restartApp(device);
+    await renderApp(device);
     const receipt = await waitForStoredReceipt(user);
     await device.quit();
 
-    const secondDevice = await renderSignedInApp(user);
-    await openLink(secondDevice, `showday://receipts/${receipt.id}`);
+    const secondDevice = await renderAppAtLink(
+      user,
+      `showday://receipts/${receipt.id}`,
+      setFixedDate,
+    );
     fireEvent.press(await screen.findByText('View the receipt'));
     await waitUntil(() =>
       expect(secondDevice.documents.openViewer?.uri).toBe(
@@ -67,7 +71,7 @@ describe('Receipt scan', () => {
   it("selects the project of that day's shift", async () => {
     const user = await seedUser();
     const project = await seedDocument('projects', createProject());
-    const start = toDatetime(toLocalDate(Date.now()), '08:00');
+    const start = toDatetime(FIXED_DATE, '08:00');
     await seedDocument('shifts', createShift({ userId: user.id, projectId: project.id, start }));
     await renderReceiptList(user);
     await scanReceipt();
@@ -80,8 +84,8 @@ describe('Receipt scan', () => {
 
   it('warns of a receipt with the same date and total', async () => {
     const user = await seedUser();
-    const date = toLocalDate(Date.now());
-    await seedDocument('receipts', createReceipt({ userId: user.id, date, supplier: 'Praxis' }));
+    const receipt = createReceipt({ userId: user.id, date: FIXED_DATE, supplier: 'Praxis' });
+    await seedDocument('receipts', receipt);
     await renderReceiptList(user);
     await scanReceipt();
     expect(await screen.findByText(/from Praxis has the same date and total/)).toBeOnTheScreen();
@@ -91,7 +95,7 @@ describe('Receipt scan', () => {
     const device = await renderReceiptList(await seedUser());
     device.camera.permission = 'denied';
     pressButton('Add receipt');
-    fireEvent.press(await screen.findByRole('button', { name: 'Open Settings' }));
+    await findAndPress('Open Settings');
     expect(device.links.settingsOpenCount).toBe(1);
   });
 
@@ -131,7 +135,7 @@ describe('Receipt scan', () => {
     await renderReceiptList(await seedUser());
     await scanReceipt();
     pressButton('Discard draft');
-    fireEvent.press(await screen.findByRole('button', { name: 'Discard' }));
+    await findAndPress('Discard');
     expect(await screen.findByText('No receipts yet')).toBeOnTheScreen();
   });
 

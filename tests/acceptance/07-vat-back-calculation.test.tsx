@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { layOutReceipt } from '../../dev/fakes/sampleReceipts';
 import { seedUser } from '../support/admin';
+import { pressButton } from '../support/gestures';
 import {
-  pressButton,
   renderReceiptList,
   scanReceipt,
   submitReceipt,

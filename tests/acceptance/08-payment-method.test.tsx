@@ -1,25 +1,25 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { addDays, toLocalDate } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
 import type { Receipt } from '@/domain/schemas/receipt';
 
-import { readDocument, seedDocument, seedUser, updateDocument } from '../support/admin';
+import { seedDocument, seedUser, updateDocument } from '../support/admin';
 import { createReceipt } from '../support/builders';
-import { swipeLeft } from '../support/gestures';
+import { FIXED_DATE } from '../support/fixedDate';
+import { pressButton, swipeLeft } from '../support/gestures';
 import {
-  pressButton,
   renderReceiptList,
   scanReceipt,
   submitReceipt,
   waitForStoredReceipt,
 } from '../support/receipts';
-import { waitUntil } from '../support/waitUntil';
+import { waitForDocument } from '../support/serverAssertions';
 
 const SUPPLIER = 'Bouwmarkt De Hamer';
 
 async function renderListWithReceipt(overrides: Partial<Receipt> = {}) {
   const user = await seedUser();
-  const receipt = createReceipt({ userId: user.id, date: toLocalDate(Date.now()), ...overrides });
+  const receipt = createReceipt({ userId: user.id, date: FIXED_DATE, ...overrides });
   await seedDocument('receipts', receipt);
   await renderReceiptList(user);
   return receipt;
@@ -53,9 +53,7 @@ describe('Payment method', () => {
     await submitReceipt('Save changes');
 
     expect(screen.getByText('Own money, not yet processed')).toBeOnTheScreen();
-    await waitUntil(async () =>
-      expect(await readDocument('receipts', id)).toMatchObject({ paidWith: 'own_money' }),
-    );
+    await waitForDocument('receipts', id, { paidWith: 'own_money' });
   });
 });
 
@@ -77,7 +75,7 @@ describe('Processed receipt', () => {
   it('loads on request when it is older than the previous month', async () => {
     await renderListWithReceipt({
       status: 'processed',
-      date: addDays(toLocalDate(Date.now()), -90),
+      date: addDays(FIXED_DATE, -90),
     });
     await screen.findByText('No receipts yet');
     pressButton('Show older receipts');

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { queryDocuments, readDocument, seedDocument, seedUser } from '../support/admin';
-import { openLink, renderSignedInApp } from '../support/app';
+import { readDocument, seedDocument, seedUser } from '../support/admin';
+import { renderAppAtLink } from '../support/app';
 import { createDamageReport, createItem, createUniqueId, createVehicle } from '../support/builders';
+import { findAndPress } from '../support/gestures';
+import { waitForDocuments } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
 const DESCRIPTION = 'The front lens is cracked';
@@ -12,37 +14,29 @@ function seedItem() {
 }
 
 async function launchAtLink(path, userOverrides = {}) {
-  const device = await renderSignedInApp(await seedUser(userOverrides));
-  await openLink(device, `showday://${path}`);
-  return device;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
+  return renderAppAtLink(await seedUser(userOverrides), `showday://${path}`);
 }
 
 async function openItemForm() {
   const item = await seedItem();
   const device = await launchAtLink(`warehouse/${item.id}`);
-  await pressButton('Report damage');
+  await findAndPress('Report damage');
   return { device, item };
 }
 
 async function takePhoto() {
-  await pressButton('Add a photo');
-  await pressButton('Take photo');
+  await findAndPress('Add a photo');
+  await findAndPress('Take photo');
   await screen.findByRole('img', { name: 'Photo' });
 }
 
 async function submitReport(description = DESCRIPTION) {
   fireEvent.changeText(await screen.findByLabelText('Description'), description);
-  await pressButton('Send report');
+  await findAndPress('Send report');
 }
 
 function waitForReport(filter, expectedFields) {
-  return waitUntil(async () =>
-    expect(await queryDocuments('damageReports', filter)).toMatchObject([expectedFields]),
-  );
+  return waitForDocuments('damageReports', filter, [expectedFields]);
 }
 
 describe('damage report', () => {
@@ -54,7 +48,7 @@ describe('damage report', () => {
       item.code.toLowerCase(),
     );
     fireEvent.press(await screen.findByText(item.name));
-    await pressButton('Report damage');
+    await findAndPress('Report damage');
     await takePhoto();
     fireEvent.press(screen.getByRole('radio', { name: 'High' }));
     await submitReport();
@@ -77,7 +71,7 @@ describe('damage report', () => {
   it('saves a vehicle defect without a photo', async () => {
     const vehicle = await seedDocument('vehicles', createVehicle());
     await launchAtLink(`vehicles/${vehicle.id}`);
-    await pressButton('Report defect');
+    await findAndPress('Report defect');
     await submitReport();
     await waitForReport(
       { vehicleId: vehicle.id },
@@ -88,8 +82,8 @@ describe('damage report', () => {
   it('is resolved by a planner', async () => {
     const report = await seedDocument('damageReports', createDamageReport());
     await launchAtLink(`damage-reports/${report.id}`, { role: 'planner' });
-    await pressButton('Mark as resolved');
-    await pressButton('Resolve');
+    await findAndPress('Mark as resolved');
+    await findAndPress('Resolve');
     await screen.findByText('Resolved');
     expect(await readDocument('damageReports', report.id)).toMatchObject({
       resolvedAt: expect.any(Number),
@@ -101,16 +95,16 @@ describe('damage photo', () => {
   it('offers Settings when the camera permission is denied', async () => {
     const { device } = await openItemForm();
     device.camera.permission = 'denied';
-    await pressButton('Add a photo');
-    await pressButton('Open Settings');
+    await findAndPress('Add a photo');
+    await findAndPress('Open Settings');
     expect(device.links.settingsOpenCount).toBe(1);
   });
 
   it('leaves no file when the form is discarded', async () => {
     const { device } = await openItemForm();
     await takePhoto();
-    await pressButton('Back');
-    await pressButton('Discard');
+    await findAndPress('Back');
+    await findAndPress('Discard');
     await waitUntil(() =>
       expect([...device.files.contents.keys(), ...device.files.temporaryUris]).toEqual([]),
     );
@@ -133,7 +127,7 @@ describe('damage photo', () => {
 describe('barcode scanner', () => {
   async function scanBarcode(barcode) {
     const device = await launchAtLink('warehouse');
-    await pressButton('Scan barcode');
+    await findAndPress('Scan barcode');
     await screen.findByText('Point the camera at the barcode or QR code.');
     act(() => void device.camera.emitBarcode(barcode));
   }

@@ -1,38 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import {
-  queryDocuments,
-  readDocument,
-  seedDocument,
-  seedUser,
-  updateDocument,
-} from '../support/admin';
-import { openLink, renderSignedInApp } from '../support/app';
+import { queryDocuments, seedDocument, seedUser, updateDocument } from '../support/admin';
+import { renderAppAtLink } from '../support/app';
 import { createVehicle } from '../support/builders';
+import { findAndPress } from '../support/gestures';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
 async function openVehicle(userOverrides = {}) {
   const vehicle = await seedDocument('vehicles', createVehicle({ lastOdometerKm: 199_105 }));
-  const device = await renderSignedInApp(await seedUser(userOverrides));
-  await openLink(device, `showday://vehicles/${vehicle.id}`);
+  const device = await renderAppAtLink(
+    await seedUser(userOverrides),
+    `showday://vehicles/${vehicle.id}`,
+  );
   await screen.findByText('199,105 km');
   return { device, vehicleId: vehicle.id };
 }
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 async function submitReading(text) {
-  await pressButton('Log odometer');
+  await findAndPress('Log odometer');
   fireEvent.changeText(await screen.findByLabelText('Reading in km'), text);
-  await pressButton('Save reading');
+  await findAndPress('Save reading');
 }
 
 function waitForOdometer(vehicleId, lastOdometerKm) {
-  return waitUntil(async () =>
-    expect(await readDocument('vehicles', vehicleId)).toMatchObject({ lastOdometerKm }),
-  );
+  return waitForDocument('vehicles', vehicleId, { lastOdometerKm });
 }
 
 describe('odometer validation', () => {
@@ -89,13 +81,13 @@ describe('odometer correction', () => {
   it('allows a lower reading after a mistyped one', async () => {
     const { vehicleId } = await openVehicle({ role: 'planner' });
     await submitReading('1,991,050');
-    await pressButton('Yes, save it');
+    await findAndPress('Yes, save it');
     await waitForOdometer(vehicleId, 1_991_050);
 
-    await pressButton('Correct the odometer');
+    await findAndPress('Correct the odometer');
     fireEvent.changeText(await screen.findByLabelText('Correct reading in km'), '199105');
-    await pressButton('Save correction');
-    await pressButton('Yes, correct it');
+    await findAndPress('Save correction');
+    await findAndPress('Yes, correct it');
     await waitUntil(() => expect(screen.queryAllByText('199,105 km').length).toBe(2));
 
     await submitReading('199,300');

@@ -3,6 +3,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { readDocument, seedDocument, seedDocuments, seedUser } from '../support/admin';
 import { renderSignedInApp } from '../support/app';
 import { createProject, createTask } from '../support/builders';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
 async function renderTasksTab(user) {
@@ -43,9 +44,7 @@ describe('tasks', () => {
     await renderTasksTab(user);
     fireEvent.press(await screen.findByRole('radio', { name: 'Done · 1' }));
     fireEvent.press(screen.getByRole('checkbox'));
-    await waitUntil(async () =>
-      expect(await readDocument('tasks', task.id)).toMatchObject({ done: false }),
-    );
+    await waitForDocument('tasks', task.id, { done: false });
   });
 
   it('lists unassigned tasks of own projects and no tasks of colleagues', async () => {

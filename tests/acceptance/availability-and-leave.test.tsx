@@ -2,38 +2,28 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { listDates, toDatetime } from '@/domain/dates';
 
-import { queryDocuments, seedDocument, seedUser } from '../support/admin';
+import { seedDocument, seedUser } from '../support/admin';
+import { renderAppAtLink } from '../support/app';
 import { createAvailability, createLeaveRequest, createShift } from '../support/builders';
-import { openLinkOnFixedDate } from '../support/fixedDateApp';
-import { pickDate, pickTime } from '../support/gestures';
-import { waitUntil } from '../support/waitUntil';
+import { setFixedDate } from '../support/fixedDate';
+import { findAndPress, pickDate, pickTime } from '../support/gestures';
+import { waitForDocuments } from '../support/serverAssertions';
 
 const getButton = (name) => screen.getByRole('button', { name });
 
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
 async function openAvailability(user, query = '') {
-  const device = await openLinkOnFixedDate(user, `showday://availability${query}`);
+  const device = await renderAppAtLink(user, `showday://availability${query}`, setFixedDate);
   await screen.findByText('Your requests');
   return device;
 }
 
 async function openLeaveForm(user) {
   const device = await openAvailability(user);
-  await pressControl(/^Friday 15 January/);
-  await pressControl(/^Wednesday 20 January/);
-  await pressControl('Request leave for these days');
+  await findAndPress(/^Friday 15 January/);
+  await findAndPress(/^Wednesday 20 January/);
+  await findAndPress('Request leave for these days');
   await screen.findByText('Balance afterwards');
   return device;
-}
-
-function waitForDocuments(collection, user, expected) {
-  return waitUntil(async () =>
-    expect(await queryDocuments(collection, { userId: user.id })).toMatchObject(expected),
-  );
 }
 
 describe('availability', () => {
@@ -41,17 +31,17 @@ describe('availability', () => {
     const user = await seedUser();
     await openAvailability(user);
 
-    await pressControl(/^Monday 25 January/);
-    await pressControl(/^Sunday 31 January/);
-    await pressControl('Unavailable', 'radio');
-    await pressControl('Send request');
+    await findAndPress(/^Monday 25 January/);
+    await findAndPress(/^Sunday 31 January/);
+    await findAndPress('Unavailable', 'radio');
+    await findAndPress('Send request');
 
     const expected = listDates('2027-01-25', '2027-01-31').map((date) => ({
       date,
       kind: 'unavailable',
       status: 'pending',
     }));
-    await waitForDocuments('availability', user, expected);
+    await waitForDocuments('availability', { userId: user.id }, expected);
   });
 
   it('queues a partial day offline and sends it after reconnecting', async () => {
@@ -59,14 +49,14 @@ describe('availability', () => {
     const device = await openAvailability(user, '?date=2027-01-21');
     await act(async () => device.goOffline());
 
-    await pressControl('Partial', 'radio');
+    await findAndPress('Partial', 'radio');
     await pickTime(device, getButton(/Available from/), '13:00');
     fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Dentist');
-    await pressControl('Send request');
+    await findAndPress('Send request');
     expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
 
     await act(async () => device.goOnline());
-    await waitForDocuments('availability', user, [
+    await waitForDocuments('availability', { userId: user.id }, [
       { kind: 'partial', from: '13:00', to: '17:00', reason: 'Dentist' },
     ]);
   });
@@ -117,7 +107,7 @@ describe('availability', () => {
     await openAvailability(user, '?date=2027-01-21');
 
     fireEvent.changeText(screen.getByLabelText('Reason (optional)'), 'Wedding');
-    await pressControl(/^Tuesday 19 January/);
+    await findAndPress(/^Tuesday 19 January/);
 
     expect(screen.getByLabelText('Reason (optional)')).toHaveDisplayValue('Wedding');
   });
@@ -130,9 +120,9 @@ describe('leave', () => {
     expect(screen.getByLabelText('Leave hours')).toHaveDisplayValue('32');
 
     fireEvent.changeText(screen.getByLabelText('Leave hours'), '28,5');
-    await pressControl('Send request');
+    await findAndPress('Send request');
 
-    await waitForDocuments('leaveRequests', user, [
+    await waitForDocuments('leaveRequests', { userId: user.id }, [
       { from: '2027-01-15', to: '2027-01-20', hours: 28.5, status: 'pending' },
     ]);
   });
@@ -175,15 +165,15 @@ describe('leave', () => {
       'leaveRequests',
       createLeaveRequest({ userId: user.id, from: '2027-03-01' }),
     );
-    const device = await openLinkOnFixedDate(user, 'showday://leave');
+    const device = await renderAppAtLink(user, 'showday://leave', setFixedDate);
     await screen.findByText('1 Mar 2027');
     await act(async () => device.goOffline());
 
-    await pressControl(/^Withdraw,/);
-    await pressControl('Withdraw request');
+    await findAndPress(/^Withdraw,/);
+    await findAndPress('Withdraw request');
     expect(await screen.findByText('No leave requests')).toBeOnTheScreen();
 
     await act(async () => device.goOnline());
-    await waitForDocuments('leaveRequests', user, []);
+    await waitForDocuments('leaveRequests', { userId: user.id }, []);
   });
 });

@@ -1,10 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, toLocalDate } from '@/domain/dates';
 
 import { deleteDocument, seedDocument, seedUser } from '../support/admin';
 import { renderSignedInApp } from '../support/app';
 import { createCallsheet, createProject, createShift } from '../support/builders';
+import { findAndPress, pressButton } from '../support/gestures';
 
 async function openCallsheet() {
   const [user, colleague] = await Promise.all([seedUser(), seedUser({ name: 'Joris Bakker' })]);
@@ -24,7 +25,7 @@ async function openCallsheet() {
     }),
   );
   const device = await renderSignedInApp(user);
-  fireEvent.press(await screen.findByRole('button', { name: 'Callsheet' }));
+  await findAndPress('Callsheet');
   await screen.findByText('Joris Bakker');
   return { device, callsheet };
 }
@@ -39,7 +40,7 @@ describe('Callsheet', () => {
   it('opens a call, a message and an email to a contact', async () => {
     const { device } = await openCallsheet();
     for (const name of ['Call Venue', 'Message Venue', 'Email Venue']) {
-      fireEvent.press(screen.getByRole('button', { name }));
+      pressButton(name);
     }
     expect(device.links.openedUrls).toEqual([
       'tel:+31201234567',
@@ -50,7 +51,7 @@ describe('Callsheet', () => {
 
   it('shares the callsheet as text', async () => {
     const { device } = await openCallsheet();
-    fireEvent.press(screen.getByRole('button', { name: 'Share callsheet' }));
+    pressButton('Share callsheet');
     expect(device.links.sharedTexts).toEqual([
       expect.stringMatching(/^Winter Gala\n.+Gashouder\n\nCall times\n08:30 Joris Bakker\n/),
     ]);

@@ -1,22 +1,19 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { readDocument, seedDocuments, seedUser } from '../support/admin';
-import { openLink, renderSignedInApp } from '../support/app';
-import { createReceipt, createUniqueId } from '../support/builders';
-import { swipeLeft } from '../support/gestures';
-import { pressButton } from '../support/receipts';
+import { renderAppAtLink } from '../support/app';
+import { createReceipt } from '../support/builders';
+import { setFixedDate } from '../support/fixedDate';
+import { pressButton, swipeLeft } from '../support/gestures';
+import { seedNamedUser } from '../support/seeds';
 
 /** Shows one person's two receipts, because all tests share the company's list. */
 async function openReceiptsOfPerson() {
-  const [planner, owner] = await Promise.all([
-    seedUser({ role: 'planner' }),
-    seedUser({ name: createUniqueId('Mila') }),
-  ]);
+  const [planner, owner] = await Promise.all([seedUser({ role: 'planner' }), seedNamedUser()]);
   const receipt = createReceipt({ userId: owner.id, supplier: 'Praxis' });
   const ownMoney = createReceipt({ userId: owner.id, supplier: 'Gamma', paidWith: 'own_money' });
   await seedDocuments('receipts', [receipt, ownMoney]);
-  const device = await renderSignedInApp(planner);
-  await openLink(device, 'showday://planner/receipts');
+  const device = await renderAppAtLink(planner, 'showday://planner/receipts', setFixedDate);
   await screen.findAllByText(new RegExp(owner.name));
   fireEvent.press(screen.getByText('Everyone'));
   fireEvent.press(await screen.findByText(owner.name));

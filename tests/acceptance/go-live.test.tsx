@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { TEST_PASSWORD } from '../support/admin';
 import { runAdminCommand, runAdminImport, setPasswordFromLink } from '../support/adminCli';
-import { renderApp, signIn } from '../support/app';
+import { renderSignedInApp } from '../support/app';
 import { createUniqueId } from '../support/builders';
-import { createDevice } from '../support/device';
-import { HOURS_NOW, openHoursTab } from '../support/hours';
+import { findAndPress } from '../support/gestures';
+import { freezeAtHoursNow, openHoursTab } from '../support/hours';
 import { waitUntil } from '../support/waitUntil';
 
 /** Each command starts a Node process. */
@@ -38,23 +38,14 @@ it(
       ].join('\n'),
     );
 
-    const device = await createDevice();
-    device.clock.freezeAt(HOURS_NOW);
-    await renderApp(device);
-    await signIn({ email });
+    await renderSignedInApp({ email }, freezeAtHoursNow);
     await openHoursTab();
     fireEvent.press(await screen.findByText('Add hours for this shift'));
-    fireEvent.press(await screen.findByRole('button', { name: 'Save' }));
+    await findAndPress('Save');
 
+    const exportArgs = ['export', 'hours', '--month', '2027-01', '--email', email];
     await waitUntil(async () => {
-      const csv = await runAdminCommand([
-        'export',
-        'hours',
-        '--month',
-        '2027-01',
-        '--email',
-        email,
-      ]);
+      const csv = await runAdminCommand(exportArgs);
       expect(csv).toMatch(
         new RegExp(`${email};employee;${projectName};.*08:00;.*16:30;0;510;8,5;`),
       );

@@ -1,8 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { seedDocument, seedUser } from '../support/admin';
 import { createProject } from '../support/builders';
-import { pressButton, renderHoursTab } from '../support/hours';
+import { findAndPress, pressButton } from '../support/gestures';
+import { renderHoursTab } from '../support/hours';
+import { waitUntil } from '../support/waitUntil';
 
 /** Returns the fields of a 10-hour entry. */
 function createDayFields(date, fields = {}) {
@@ -51,11 +53,11 @@ describe('Hours', () => {
       createDayFields('2026-12-01'),
     ]);
     pressButton(/Share timesheet/);
-    fireEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
+    await findAndPress('Previous month');
     pressButton('Previous month');
     fireEvent.press(await screen.findByRole('button', { name: 'Share PDF', disabled: false }));
 
-    await waitFor(() => expect(device.documents.sharedUris).toHaveLength(1));
+    await waitUntil(() => expect(device.documents.sharedUris).toHaveLength(1));
     expect(device.documents.printedHtml[0]).toContain('<td>Autumn Fair</td><td>10h</td>');
     expect(device.documents.printedHtml[0]).toContain('<td>Total</td><td>10h</td>');
   });

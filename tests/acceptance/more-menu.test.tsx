@@ -2,15 +2,18 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { toDatetime } from '@/domain/dates';
 
-import { readDocument, seedDocument, seedUser } from '../support/admin';
+import { seedDocument, seedUser } from '../support/admin';
+import { renderAppAtLink } from '../support/app';
 import { createProject, createShift, createTask, createUniqueId } from '../support/builders';
-import { openLinkOnFixedDate } from '../support/fixedDateApp';
-import { waitUntil } from '../support/waitUntil';
+import { setFixedDate } from '../support/fixedDate';
+import { findAndPress, pressButton } from '../support/gestures';
+import { seedNamedProject } from '../support/seeds';
+import { waitForDocument } from '../support/serverAssertions';
 
 const PLANNER_ITEMS = /^(Planner|Requests|Company schedule|Hours review|Damage reports)$/;
 
 async function seedShift(user, date) {
-  const project = await seedDocument('projects', createProject({ name: createUniqueId('Gala') }));
+  const project = await seedNamedProject();
   await seedDocument(
     'shifts',
     createShift({ userId: user.id, projectId: project.id, start: toDatetime(date, '10:00') }),
@@ -20,14 +23,14 @@ async function seedShift(user, date) {
 
 describe('More', () => {
   it('shows no planner item to crew', async () => {
-    await openLinkOnFixedDate(await seedUser(), 'showday://more');
+    await renderAppAtLink(await seedUser(), 'showday://more', setFixedDate);
 
     expect(await screen.findByText('Availability')).toBeOnTheScreen();
     expect(screen.queryAllByText(PLANNER_ITEMS)).toEqual([]);
   });
 
   it('shows the planner section to a planner', async () => {
-    await openLinkOnFixedDate(await seedUser({ role: 'planner' }), 'showday://more');
+    await renderAppAtLink(await seedUser({ role: 'planner' }), 'showday://more', setFixedDate);
 
     expect(await screen.findAllByText(PLANNER_ITEMS)).toHaveLength(5);
   });
@@ -37,7 +40,7 @@ describe('Calendar', () => {
   it('shows the shifts of the selected day offline', async () => {
     const user = await seedUser();
     const project = await seedShift(user, '2027-01-21');
-    const device = await openLinkOnFixedDate(user, 'showday://calendar');
+    const device = await renderAppAtLink(user, 'showday://calendar', setFixedDate);
     const day = await screen.findByRole('button', { name: 'Thursday 21 January, 1 shift' });
     await screen.findAllByText(project.name, { includeHiddenElements: true });
     await act(async () => device.goOffline());
@@ -50,10 +53,10 @@ describe('Calendar', () => {
   it('loads a month before the session range on demand', async () => {
     const user = await seedUser();
     const project = await seedShift(user, '2026-11-01');
-    await openLinkOnFixedDate(user, 'showday://calendar');
+    await renderAppAtLink(user, 'showday://calendar', setFixedDate);
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Previous month' }));
-    fireEvent.press(screen.getByRole('button', { name: 'Previous month' }));
+    await findAndPress('Previous month');
+    pressButton('Previous month');
 
     expect(await screen.findByText(project.name)).toBeOnTheScreen();
   });
@@ -62,17 +65,13 @@ describe('Calendar', () => {
 describe('Projects', () => {
   it('finds an older project by client, ignoring case, accents and word order', async () => {
     const id = createUniqueId('client');
-    const project = await seedDocument(
-      'projects',
-      createProject({
-        name: createUniqueId('Gala'),
-        client: `Café ${id}`,
-        status: 'done',
-        startDate: '2025-06-01',
-        endDate: '2025-06-02',
-      }),
-    );
-    await openLinkOnFixedDate(await seedUser(), 'showday://projects');
+    const project = await seedNamedProject({
+      client: `Café ${id}`,
+      status: 'done',
+      startDate: '2025-06-01',
+      endDate: '2025-06-02',
+    });
+    await renderAppAtLink(await seedUser(), 'showday://projects', setFixedDate);
 
     fireEvent.changeText(await screen.findByLabelText('Search by name or client'), `${id} CAFE`);
 
@@ -86,19 +85,17 @@ describe('Projects', () => {
       'tasks',
       createTask({ projectId: project.id, assigneeId: user.id }),
     );
-    await openLinkOnFixedDate(user, `showday://projects/${project.id}`);
+    await renderAppAtLink(user, `showday://projects/${project.id}`, setFixedDate);
 
     await screen.findByText('No crew yet');
     fireEvent.press(screen.getAllByRole('tab', { name: 'Tasks' })[0]);
     fireEvent.press(await screen.findByRole('checkbox'));
 
-    await waitUntil(async () =>
-      expect(await readDocument('tasks', task.id)).toMatchObject({ done: true }),
-    );
+    await waitForDocument('tasks', task.id, { done: true });
   });
 
   it('shows the not-found state for an unknown project', async () => {
-    await openLinkOnFixedDate(await seedUser(), 'showday://projects/unknown');
+    await renderAppAtLink(await seedUser(), 'showday://projects/unknown', setFixedDate);
 
     expect(await screen.findByText('This project no longer exists')).toBeOnTheScreen();
   });

@@ -3,26 +3,20 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { addDays, toDatetime, toLocalDate } from '@/domain/dates';
 import { getNotificationLink, getShiftLink } from '@/domain/links';
 
-import { readDocument, seedDocument, seedDocuments, seedUser } from '../support/admin';
-import { openLink, renderApp, renderSignedInApp, signIn } from '../support/app';
+import { seedDocument, seedDocuments, seedUser } from '../support/admin';
+import { openLink, renderApp, renderSignedInApp } from '../support/app';
 import { createNotification, createShift, createShiftSummary } from '../support/builders';
-import { createDevice } from '../support/device';
+import { findAndPress } from '../support/gestures';
+import { waitForDocument, waitForDocuments } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
+/** Relative to the real date, because the trigger ignores a shift that has ended. */
 const SHIFT_DATE = addDays(toLocalDate(Date.now()), 3);
 
 async function renderAppWithPermission(permission) {
   const user = await seedUser();
-  const device = await createDevice();
-  device.push.permission = permission;
-  await renderApp(device);
-  await signIn(user);
+  const device = await renderSignedInApp(user, ({ push }) => (push.permission = permission));
   return { user, device };
-}
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
 }
 
 describe('permission', () => {
@@ -30,15 +24,13 @@ describe('permission', () => {
     const { user, device } = await renderAppWithPermission('undetermined');
     await screen.findByText(/^Showday tells you when a shift/);
     expect(device.push.promptCount).toBe(0);
-    await pressButton('Turn on notifications');
-    await waitUntil(async () =>
-      expect((await readDocument('users', user.id)).pushTokens).toEqual([device.push.token]),
-    );
+    await findAndPress('Turn on notifications');
+    await waitForDocument('users', user.id, { pushTokens: [device.push.token] });
   });
 
   it('can be granted from Settings after the explanation was declined', async () => {
     const { device } = await renderAppWithPermission('undetermined');
-    await pressButton('No thanks');
+    await findAndPress('No thanks');
     await openLink(device, 'showday://settings');
     fireEvent.press(
       await screen.findByRole('switch', { name: 'Schedule updates', checked: false }),
@@ -50,7 +42,7 @@ describe('permission', () => {
   it('offers "Open Settings" when denied', async () => {
     const { device } = await renderAppWithPermission('denied');
     await openLink(device, 'showday://settings');
-    await pressButton('Open Settings');
+    await findAndPress('Open Settings');
     expect(device.links.settingsOpenCount).toBe(1);
   });
 
@@ -119,9 +111,7 @@ describe('a tap on a decision', () => {
       const device = await renderSignedInApp(user);
       const link = getNotificationLink(notification);
       await act(async () => device.push.emitTap({ title: '', body: '', link, userId: user.id }));
-      await waitUntil(async () =>
-        expect((await readDocument('notifications', notification.id)).readAt).not.toBeNull(),
-      );
+      await waitForDocument('notifications', notification.id, { readAt: expect.any(Number) });
     },
   );
 });
@@ -144,32 +134,31 @@ describe('the notification list', () => {
       ),
     );
     await renderSignedInApp(user);
-    await pressButton(`Notifications, ${count} unread`);
+    await findAndPress(`Notifications, ${count} unread`);
     return notifications;
   }
 
   it('stores a read mark when a notification is opened', async () => {
     const [{ id }] = await renderAppWithChanges(1);
     fireEvent.press(await screen.findByText(/Start was 17:00, now 18:00/));
-    await waitUntil(async () =>
-      expect((await readDocument('notifications', id)).readAt).not.toBeNull(),
-    );
+    await waitForDocument('notifications', id, { readAt: expect.any(Number) });
   });
 
   it('marks all notifications as read', async () => {
     await renderAppWithChanges(2);
     expect(await screen.findAllByLabelText('Unread')).toHaveLength(2);
-    await pressButton('Mark all as read');
+    await findAndPress('Mark all as read');
     await waitUntil(() => expect(screen.queryAllByLabelText('Unread').length).toBe(0));
   });
 
   it('keeps the marker on a shift until the shift is opened', async () => {
     const user = await seedUser();
     await seedDocument('shifts', createShift({ userId: user.id, start: toDatetime(SHIFT_DATE) }));
+    await waitForDocuments('notifications', { userId: user.id }, [{ kind: 'shiftCreated' }]);
     await renderSignedInApp(user);
     await screen.findAllByText('New');
     fireEvent.press(screen.getByText('Stagehand · Gashouder'));
-    await pressButton('Back');
+    await findAndPress('Back');
     await screen.findByRole('button', { name: 'Notifications' });
     expect(screen.queryByText('New')).not.toBeOnTheScreen();
   });

@@ -1,69 +1,42 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { addDays, HOUR_MS, toDatetime, toLocalDate } from '@/domain/dates';
+import { addDays, HOUR_MS, toDatetime } from '@/domain/dates';
 
-import {
-  queryDocuments,
-  readDocument,
-  seedDocument,
-  seedDocuments,
-  seedUser,
-  updateDocument,
-} from '../support/admin';
-import { openLink, renderSignedInApp } from '../support/app';
-import {
-  createAvailability,
-  createLeaveRequest,
-  createTimeEntry,
-  createUniqueId,
-} from '../support/builders';
+import { readDocument, seedDocument, seedDocuments, updateDocument } from '../support/admin';
+import { createAvailability, createLeaveRequest, createTimeEntry } from '../support/builders';
+import { findAndPress } from '../support/gestures';
+import { renderPlannerAtLink, SCHEDULE_DATE } from '../support/schedule';
+import { seedNamedUser } from '../support/seeds';
+import { waitForDocument, waitForDocuments } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
-const TODAY = toLocalDate(Date.now());
-const NEXT_WEEK = addDays(TODAY, 7);
-
-const seedCrewMember = (overrides = {}) => seedUser({ name: createUniqueId('Crew'), ...overrides });
-
-async function openAsPlanner(link) {
-  const device = await renderSignedInApp(await seedUser({ role: 'planner' }));
-  await openLink(device, link);
-  return device;
-}
-
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+const REQUEST_DATE = addDays(SCHEDULE_DATE, 14);
 
 describe('Requests', () => {
-  const openRequests = () => openAsPlanner('showday://planner/requests');
+  const openRequests = () => renderPlannerAtLink('showday://planner/requests');
 
   it('declines consecutive days with one decision and a comment', async () => {
-    const user = await seedCrewMember();
-    const dates = [NEXT_WEEK, addDays(NEXT_WEEK, 1)];
+    const user = await seedNamedUser();
+    const dates = [REQUEST_DATE, addDays(REQUEST_DATE, 1)];
     await seedDocuments(
       'availability',
       dates.map((date) => createAvailability({ userId: user.id, date })),
     );
     await openRequests();
 
-    await pressButton(`Decline request of ${user.name}`);
+    await findAndPress(`Decline request of ${user.name}`);
     fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'We need you');
-    await pressButton('Decline request');
+    await findAndPress('Decline request');
 
     const declined = { status: 'declined', decisionComment: 'We need you' };
-    await waitUntil(async () =>
-      expect(await queryDocuments('availability', { userId: user.id })).toMatchObject([
-        declined,
-        declined,
-      ]),
-    );
+    await waitForDocuments('availability', { userId: user.id }, [declined, declined]);
   });
 
   it('shows the leave that remains after a request', async () => {
-    const user = await seedCrewMember({ leaveBalanceHours: 137 });
+    const user = await seedNamedUser({ leaveBalanceHours: 137 });
     await seedDocument(
       'leaveRequests',
-      createLeaveRequest({ userId: user.id, from: NEXT_WEEK, hours: 8 }),
+      createLeaveRequest({ userId: user.id, from: REQUEST_DATE, hours: 8 }),
     );
 
     await openRequests();
@@ -72,30 +45,33 @@ describe('Requests', () => {
   });
 
   it('does not decide a request that changed while the sheet was open', async () => {
-    const user = await seedCrewMember();
+    const user = await seedNamedUser();
     const request = await seedDocument(
       'leaveRequests',
-      createLeaveRequest({ userId: user.id, from: NEXT_WEEK }),
+      createLeaveRequest({ userId: user.id, from: REQUEST_DATE }),
     );
     await openRequests();
-    await pressButton(`Accept request of ${user.name}`);
+    await findAndPress(`Accept request of ${user.name}`);
     await updateDocument('leaveRequests', request.id, { hours: 16, updatedAt: Date.now() });
 
-    await pressButton('Accept request');
+    await findAndPress('Accept request');
 
     await waitUntil(() => expect(screen.queryByText(/Someone changed this/)).toBeOnTheScreen());
     expect(await readDocument('leaveRequests', request.id)).toMatchObject({ status: 'pending' });
   });
 
   it('keeps the comment when the decision needs a connection', async () => {
-    const user = await seedCrewMember();
-    await seedDocument('leaveRequests', createLeaveRequest({ userId: user.id, from: NEXT_WEEK }));
+    const user = await seedNamedUser();
+    await seedDocument(
+      'leaveRequests',
+      createLeaveRequest({ userId: user.id, from: REQUEST_DATE }),
+    );
     const device = await openRequests();
-    await pressButton(`Accept request of ${user.name}`);
+    await findAndPress(`Accept request of ${user.name}`);
     fireEvent.changeText(screen.getByLabelText('Comment (optional)'), 'Enjoy');
     act(() => device.goOffline());
 
-    await pressButton('Accept request');
+    await findAndPress('Accept request');
 
     expect(await screen.findByText(/This needs a connection/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Comment (optional)')).toHaveDisplayValue('Enjoy');
@@ -104,13 +80,13 @@ describe('Requests', () => {
 
 describe('Hours review', () => {
   async function openPersonWeek(entryOverrides) {
-    const user = await seedCrewMember();
+    const user = await seedNamedUser();
     const entries = entryOverrides.map((overrides, index) => {
-      const start = toDatetime(TODAY, `0${index}:00`);
+      const start = toDatetime(SCHEDULE_DATE, `0${index}:00`);
       return createTimeEntry({ userId: user.id, start, end: start + HOUR_MS, ...overrides });
     });
     await seedDocuments('timeEntries', entries);
-    await openAsPlanner('showday://planner/hours');
+    await renderPlannerAtLink('showday://planner/hours');
     fireEvent.press(await screen.findByText(user.name));
     return entries;
   }
@@ -118,13 +94,11 @@ describe('Hours review', () => {
   it('marks a week reviewed without its running entry', async () => {
     const [finished, running] = await openPersonWeek([{}, { running: true, end: null }]);
 
-    await pressButton('Mark 1 entry reviewed');
+    await findAndPress('Mark 1 entry reviewed');
 
-    await waitUntil(async () =>
-      expect(await readDocument('timeEntries', finished.id)).toMatchObject({
-        reviewStatus: 'reviewed',
-      }),
-    );
+    await waitForDocument('timeEntries', finished.id, {
+      reviewStatus: 'reviewed',
+    });
     expect(await readDocument('timeEntries', running.id)).toMatchObject({ reviewStatus: 'none' });
   });
 
@@ -132,7 +106,7 @@ describe('Hours review', () => {
     const [entry] = await openPersonWeek([{ reviewStatus: 'reviewed', reviewComment: 'Agreed' }]);
     fireEvent.press(await screen.findByText('00:00 – 01:00'));
 
-    await pressButton('Mark reviewed');
+    await findAndPress('Mark reviewed');
 
     await waitUntil(() => expect(screen.queryByText('Marked as reviewed')).toBeOnTheScreen());
     expect(await readDocument('timeEntries', entry.id)).toMatchObject({ reviewComment: 'Agreed' });
@@ -143,13 +117,11 @@ describe('Hours review', () => {
     fireEvent.press(await screen.findByText('00:00 – 01:00'));
     fireEvent.changeText(screen.getByLabelText('Comment'), 'Wrong project');
 
-    await pressButton('Flag');
+    await findAndPress('Flag');
 
-    await waitUntil(async () =>
-      expect(await readDocument('timeEntries', entry.id)).toMatchObject({
-        reviewStatus: 'flagged',
-        reviewComment: 'Wrong project',
-      }),
-    );
+    await waitForDocument('timeEntries', entry.id, {
+      reviewStatus: 'flagged',
+      reviewComment: 'Wrong project',
+    });
   });
 });

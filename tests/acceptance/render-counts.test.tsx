@@ -8,6 +8,7 @@ import { DAY_MS } from '@/domain/dates';
 import { seedDocument, seedDocuments, seedUser, updateDocument } from '../support/admin';
 import { renderSignedInApp } from '../support/app';
 import { createProject, createShift, createTask } from '../support/builders';
+import { waitForDocument, waitForDocuments } from '../support/serverAssertions';
 
 const ROW_COUNT = 4;
 
@@ -26,6 +27,13 @@ describe('render counts', () => {
       createShift({ userId: user.id, projectId, start: Date.now() + (index + 1) * DAY_MS }),
     );
     await seedDocuments('shifts', shifts);
+    // A late write of a trigger would render other rows.
+    await waitForDocuments(
+      'notifications',
+      { userId: user.id },
+      shifts.map(() => ({})),
+    );
+    await waitForDocument('projects', projectId, { crew: [{ userId: user.id }] });
     await renderSignedInApp(user);
     await screen.findByText(/Last synced/);
     renderRow.mockClear();

@@ -5,23 +5,21 @@ import {
   queryDocuments,
   readDocument,
   seedDocument,
+  seedUser,
   updateDocument,
 } from '../support/admin';
-import { openLink } from '../support/app';
+import { openLink, renderSignedInApp } from '../support/app';
 import { createAvailability, createShift } from '../support/builders';
-import { pickDate } from '../support/gestures';
-import { pressButton } from '../support/hours';
+import { pickDate, pressButton } from '../support/gestures';
 import {
   fillNewShift,
   pressOption,
   renderCompanySchedule,
-  renderOnScheduleDate,
   saveAndClose,
   SCHEDULE_DATE,
-  seedNamedProject,
-  seedNamedUser,
   togglePeople,
 } from '../support/schedule';
+import { seedNamedProject, seedNamedUser } from '../support/seeds';
 import { waitUntil } from '../support/waitUntil';
 
 const START = Date.parse(`${SCHEDULE_DATE}T09:00`);
@@ -59,7 +57,7 @@ describe('company schedule', () => {
   it.each(['planner/schedule', '/planner/schedule'])(
     'ignores the link %s for crew',
     async (path) => {
-      const device = await renderOnScheduleDate(await seedNamedUser());
+      const device = await renderSignedInApp(await seedUser());
       await screen.findByText('No upcoming shifts');
       await openLink(device, `showday://${path}`);
       expect(screen.queryByText('Company schedule', { includeHiddenElements: true })).toBeNull();

@@ -1,33 +1,27 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
-import { DAY_MS, HOUR_MS } from '@/domain/dates';
+import { DAY_MS, HOUR_MS, toDatetime } from '@/domain/dates';
 import { getQueueKeyPrefix } from '@/repositories/storageKeys';
 
 import { readDocument, seedDocument, seedUser, updateDocument } from '../support/admin';
-import { openLink, renderApp, renderSignedInApp, restartApp, signIn } from '../support/app';
+import { openLink, renderAppAtLink, restartApp } from '../support/app';
 import { createReceipt, createShift, createTask, createTimeEntry } from '../support/builders';
-import { createDevice } from '../support/device';
+import { FIXED_DATE, setFixedDate } from '../support/fixedDate';
+import { findAndPress } from '../support/gestures';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
-async function pressControl(role, name) {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
-}
-
-async function openSettings(user) {
-  const device = await renderSignedInApp(user);
-  await openLink(device, 'showday://settings');
-  return device;
+function openSettings(user) {
+  return renderAppAtLink(user, 'showday://settings');
 }
 
 async function tickTaskOffline() {
   const user = await seedUser();
   const task = await seedDocument('tasks', createTask({ assigneeId: user.id }));
-  const device = await renderSignedInApp(user);
-  await openLink(device, 'showday://tasks');
+  const device = await renderAppAtLink(user, 'showday://tasks');
   await screen.findByText(task.title);
   await act(async () => device.goOffline());
-  await pressControl('checkbox', task.title);
+  await findAndPress(task.title, 'checkbox');
   return { device, task };
 }
 
@@ -41,8 +35,8 @@ describe('Settings', () => {
 
   it('keeps the chosen language after a restart', async () => {
     const device = await openSettings(await seedUser());
-    await pressControl('button', /Language/);
-    await pressControl('radio', 'Nederlands');
+    await findAndPress(/Language/);
+    await findAndPress('Nederlands', 'radio');
     await restartApp(device);
     await openLink(device, 'showday://settings');
     expect(await screen.findByText('Deze telefoon')).toBeOnTheScreen();
@@ -50,8 +44,8 @@ describe('Settings', () => {
 
   it('applies the chosen appearance to native controls', async () => {
     const device = await openSettings(await seedUser());
-    await pressControl('button', /Appearance/);
-    await pressControl('radio', 'Dark');
+    await findAndPress(/Appearance/);
+    await findAndPress('Dark', 'radio');
     expect(device.system.colorScheme).toBe('dark');
   });
 
@@ -62,8 +56,8 @@ describe('Settings', () => {
       createShift({ userId: user.id, start: Date.now() + DAY_MS }),
     );
     const device = await openSettings(user);
-    await pressControl('button', /Shift reminder/);
-    await pressControl('radio', '2h before the start');
+    await findAndPress(/Shift reminder/);
+    await findAndPress('2h before the start', 'radio');
     await waitUntil(() =>
       expect(device.reminders.scheduled).toMatchObject([{ triggerAt: shift.start - 2 * HOUR_MS }]),
     );
@@ -73,16 +67,16 @@ describe('Settings', () => {
 describe('sign-out', () => {
   it('returns to the sign-in screen after a confirmation', async () => {
     await openSettings(await seedUser());
-    await pressControl('button', 'Sign out');
+    await findAndPress('Sign out');
     await screen.findByText('Sign out of Showday?');
-    await pressControl('button', 'Sign out');
+    await findAndPress('Sign out');
     expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
   it('says first that changes are pending', async () => {
     const { device } = await tickTaskOffline();
     await openLink(device, 'showday://settings');
-    await pressControl('button', 'Sign out');
+    await findAndPress('Sign out');
     expect(await screen.findByText('1 change has not synced')).toBeOnTheScreen();
   });
 });
@@ -92,24 +86,24 @@ describe('Sync status', () => {
   async function sendStaleEdit(collection, base, edit, serverChanges) {
     await seedDocument(collection, base);
     await updateDocument(collection, base.id, serverChanges);
-    const device = await createDevice();
     const mutation = {
       id: 'edit',
       sequence: 1,
-      createdAt: Date.now(),
+      createdAt: toDatetime(FIXED_DATE),
       collection,
       documentId: base.id,
       document: { ...base, ...edit, recentMutationIds: ['edit'] },
       expectedVersions: [base],
       state: { status: 'pending' },
     };
-    device.storage.entries.set(
-      getQueueKeyPrefix(base.userId) + mutation.id,
-      JSON.stringify(mutation),
-    );
-    await renderApp(device);
-    await signIn(await readDocument('users', base.userId));
-    await openLink(device, 'showday://sync');
+    const user = await readDocument('users', base.userId);
+    await renderAppAtLink(user, 'showday://sync', (device) => {
+      setFixedDate(device);
+      device.storage.entries.set(
+        getQueueKeyPrefix(user.id) + mutation.id,
+        JSON.stringify(mutation),
+      );
+    });
     await screen.findByText('Not saved');
   }
 
@@ -142,16 +136,14 @@ describe('Sync status', () => {
 
   it('applies a rejected change again', async () => {
     const { id } = await sendStaleEntry();
-    await pressControl('button', 'Apply again');
-    await waitUntil(async () =>
-      expect(await readDocument('timeEntries', id)).toMatchObject({ note: 'Load-out' }),
-    );
+    await findAndPress('Apply again');
+    await waitForDocument('timeEntries', id, { note: 'Load-out' });
   });
 
   it('discards a rejected change after a confirmation', async () => {
     await sendStaleEntry();
-    await pressControl('button', 'Discard');
-    await pressControl('button', 'Discard change');
+    await findAndPress('Discard');
+    await findAndPress('Discard change');
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
 

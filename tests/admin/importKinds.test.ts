@@ -1,9 +1,15 @@
-import { IMPORT_KINDS, parseRows } from '../../admin/importKinds';
+import { readFileSync } from 'node:fs';
+
+import { IMPORT_KINDS, parseRows, type ImportKind } from '../../admin/importKinds';
 import { STORED_VERSION } from '../support/server/storedFields';
-import { readExample, setUpEmptyProject } from './emptyProject';
+import { setUpEmptyProject } from './emptyProject';
 
 const { context, importLines, readAll, readDocument, seedDocument } =
   setUpEmptyProject('demo-admin-kinds');
+
+function readExample(kind: ImportKind) {
+  return readFileSync(`admin/examples/${kind}.${kind === 'callsheets' ? 'json' : 'csv'}`, 'utf8');
+}
 
 async function importExamples() {
   const counts = [];

@@ -1,4 +1,4 @@
-import { DAY_MS, toDatetime, toLocalDate } from '@/domain/dates';
+import { DAY_MS, toDatetime } from '@/domain/dates';
 
 import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import {
@@ -8,15 +8,12 @@ import {
   PREVIEW_URL,
   signInOnPage,
 } from '../../dev/screenshots/previewPage';
-import { readDocument, seedDocument, seedUser, TEST_PASSWORD } from '../support/admin';
-import {
-  createProject,
-  createShift,
-  createTask,
-  createTimeEntry,
-  createUniqueId,
-} from '../support/builders';
+import { seedDocument, seedUser, TEST_PASSWORD } from '../support/admin';
+import { createShift, createTask, createTimeEntry } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
+import { FIXED_DATE } from '../support/fixedDate';
+import { seedNamedProject } from '../support/seeds';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 import { createWebChannelTracker, TERMINATE_REQUEST_PATTERN } from '../support/webChannels';
 
@@ -32,12 +29,7 @@ beforeAll(async () => {
   registerCleanup(() => browser.close());
 });
 
-async function openSignedInApp() {
-  const user = await seedUser();
-  const project = await seedDocument('projects', createProject({ name: createUniqueId('Gala') }));
-  const page = await createPhonePage(browser);
-  const pageErrors = [];
-  page.on('pageerror', (error) => pageErrors.push(error));
+async function trackWebChannels(page) {
   const webChannels = createWebChannelTracker(TEST_EMULATORS.ports.firestore);
   await page.route(TERMINATE_REQUEST_PATTERN, (route) => route.abort());
   page.on('requestfinished', async (request) => {
@@ -49,6 +41,16 @@ async function openSignedInApp() {
       .catch(() => '');
     webChannels.recordRequest(`${request.url()} ${request.postData()}`, response);
   });
+  return webChannels;
+}
+
+async function openSignedInApp() {
+  const user = await seedUser();
+  const project = await seedNamedProject();
+  const page = await createPhonePage(browser);
+  const pageErrors = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+  const webChannels = await trackWebChannels(page);
   registerCleanup(async () => {
     await page.close();
     await webChannels.terminateAllChannels();
@@ -56,6 +58,8 @@ async function openSignedInApp() {
   });
   await page.goto(`${PREVIEW_URL}/?emulators=test`);
   await signInOnPage(page, user.email, TEST_PASSWORD);
+  // This page bypasses the emulator lock, so a test may write only when its listeners are live.
+  await expectVisible(page.getByText(/^Last synced/));
   return { page, user, project };
 }
 
@@ -68,7 +72,7 @@ function expectVisible(locator) {
   return waitUntil(async () => expect(await locator.first().isVisible()).toBe(true));
 }
 
-async function swipeLeft(page, locator) {
+async function dragLeft(page, locator) {
   const { y, height } = await locator.boundingBox();
   await page.mouse.move(300, y + height / 2);
   await page.mouse.down();
@@ -118,12 +122,13 @@ it('sends a task that was ticked offline when the connection returns', async () 
   await expectVisible(page.getByText('Pending'));
   await page.context().setOffline(false);
 
-  await waitUntil(async () => expect((await readDocument('tasks', task.id)).done).toBe(true));
+  await waitForDocument('tasks', task.id, { done: true });
 });
 
 it('deletes a time entry after a swipe and a confirmation', async () => {
   const { page, user, project } = await openSignedInApp();
-  const start = toDatetime(toLocalDate(Date.now()));
+  const start = toDatetime(FIXED_DATE);
+  await page.evaluate((now) => window.showday.clock.setTime(now), start + DAY_MS);
   const entry = await seedDocument(
     'timeEntries',
     createTimeEntry({ userId: user.id, projectId: project.id, start }),
@@ -132,12 +137,10 @@ it('deletes a time entry after a swipe and a confirmation', async () => {
   const row = page.getByRole('button', { name: project.name });
   await row.scrollIntoViewIfNeeded();
 
-  await swipeLeft(page, row);
+  await dragLeft(page, row);
   await page.getByRole('button', { name: 'Delete', exact: true }).click();
   await page.getByRole('button', { name: 'Delete entry' }).click();
 
   await expectVisible(page.getByRole('button', { name: 'Undo' }));
-  await waitUntil(async () =>
-    expect((await readDocument('timeEntries', entry.id)).deleted).toBe(true),
-  );
+  await waitForDocument('timeEntries', entry.id, { deleted: true });
 });

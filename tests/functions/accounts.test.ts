@@ -1,10 +1,9 @@
 import { WriteBatch } from 'firebase-admin/firestore';
 
 import { syncAccount } from '../../functions/src/accounts/syncAccount';
-import { clearEmulator } from '../support/server/testDatabase';
 import { expectErrorCode, setUpServerTest } from './serverHarness';
 
-const { context, callFunction, readDocument, seedDocument, writeDocument } =
+const { context, callFunction, deleteAuthUsers, readDocument, seedDocument, writeDocument } =
   setUpServerTest('accounts');
 
 const FIRST_CONTRACT = { startDate: '2026-01-05', hoursPerWeek: 40 };
@@ -26,7 +25,7 @@ function updateAccount(userId: string, fields: object) {
 }
 
 beforeEach(async () => {
-  await clearEmulator(process.env.FIREBASE_AUTH_EMULATOR_HOST, 'demo-server-accounts/accounts');
+  await deleteAuthUsers();
   await context.auth.createUser({ uid: 'crew', email: 'sanne@example.com' });
 });
 afterEach(() => jest.restoreAllMocks());

@@ -20,6 +20,7 @@ import {
   createVehicle,
 } from '../support/builders';
 import { createDevice, createSignedInClients } from '../support/device';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
 
 // These tests check the wiring of the bundle. The other files test the handlers' logic in process.
@@ -94,9 +95,7 @@ it("raises the vehicle's last reading after a log", async () => {
 
   await seedDocument('odometerLogs', createOdometerLog({ vehicleId: vehicle.id, km: 199_300 }));
 
-  await waitUntil(async () =>
-    expect((await readDocument('vehicles', vehicle.id))?.lastOdometerKm).toBe(199_300),
-  );
+  await waitForDocument('vehicles', vehicle.id, { lastOdometerKm: 199_300 });
 });
 
 it.each([
@@ -105,7 +104,5 @@ it.each([
 ] as const)('stamps updatedAt in %s when the platform omits it', async (collection, document) => {
   await seedDocument(collection, document);
 
-  await waitUntil(async () =>
-    expect((await readDocument(collection, document.id))?.updatedAt).toEqual(expect.any(Number)),
-  );
+  await waitForDocument(collection, document.id, { updatedAt: expect.any(Number) });
 });

@@ -5,6 +5,7 @@ import type { User } from '@/domain/schemas/user';
 import { App } from '../../App';
 import { TEST_PASSWORD } from './admin';
 import { createDevice, type Device } from './device';
+import { pressButton } from './gestures';
 import { waitUntil } from './waitUntil';
 
 /** Launches the app. `screen` refers to the app that was launched last. */
@@ -26,7 +27,7 @@ export async function restartApp(device: Device): Promise<RenderResult> {
 export async function submitSignIn(email: string, password = TEST_PASSWORD): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText('Email'), email);
   fireEvent.changeText(screen.getByLabelText('Password'), password);
-  fireEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  pressButton('Sign in');
 }
 
 export async function signIn(user: Pick<User, 'email'>): Promise<void> {
@@ -35,9 +36,13 @@ export async function signIn(user: Pick<User, 'email'>): Promise<void> {
   await act(async () => undefined);
 }
 
-/** Installs the app on a new phone and signs `user` in. */
-export async function renderSignedInApp(user: Pick<User, 'email'>): Promise<Device> {
+/** Installs the app on a new phone, calls `configureDevice` before the launch, and signs `user` in. */
+export async function renderSignedInApp(
+  user: Pick<User, 'email'>,
+  configureDevice?: (device: Device) => void,
+): Promise<Device> {
   const device = await createDevice();
+  configureDevice?.(device);
   await renderApp(device);
   await signIn(user);
   return device;
@@ -46,4 +51,15 @@ export async function renderSignedInApp(user: Pick<User, 'email'>): Promise<Devi
 /** Opens a deep link, such as `showday://hours`, in the running app. */
 export async function openLink(device: Device, url: string): Promise<void> {
   await waitUntil(() => act(async () => expect(device.links.emitUrl(url)).toBe(true)));
+}
+
+/** Calls `renderSignedInApp`, then opens `url`. */
+export async function renderAppAtLink(
+  user: Pick<User, 'email'>,
+  url: string,
+  configureDevice?: (device: Device) => void,
+): Promise<Device> {
+  const device = await renderSignedInApp(user, configureDevice);
+  await openLink(device, url);
+  return device;
 }

@@ -7,6 +7,17 @@ import type { FakeServices } from '../../dev/fakes/fakeServices';
 
 type PickerOwner = Pick<FakeServices, 'dateTimePicker'>;
 
+/** Presses a button that is on the screen. */
+export function pressButton(name: string | RegExp): void {
+  fireEvent.press(screen.getByRole('button', { name }));
+}
+
+/** Waits for a control, presses it, and renders the state updates of its async handler. */
+export async function findAndPress(name: string | RegExp, role = 'button'): Promise<void> {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
+
 /** Reveals the actions of the swipeable row that contains `element`. */
 export function swipeLeft(element: ReactTestInstance): void {
   fireEvent(element, 'swipeLeft');
@@ -22,9 +33,7 @@ async function pickValue(
   if (picker === null) throw new Error('Pressing the field did not open the date and time picker');
   await act(async () => picker.onChange(new Date(getDatetime(picker.value.getTime()))));
   if (dateTimePicker.presentation === 'inline') {
-    await act(async () =>
-      fireEvent.press(screen.getByRole('button', { name: /^(Done|Gereed|Klaar)$/ })),
-    );
+    await act(async () => pressButton(/^(Done|Gereed|Klaar)$/));
   }
 }
 

@@ -3,16 +3,17 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
 import type { User } from '@/domain/schemas/user';
 
-import { queryDocuments, seedDocuments } from './admin';
-import { renderApp, signIn } from './app';
+import { seedDocuments } from './admin';
+import { renderSignedInApp } from './app';
 import { createTimeEntry } from './builders';
-import { createDevice, type Device } from './device';
+import type { Device } from './device';
+import { waitForDocuments } from './serverAssertions';
 
 /** A Wednesday. */
 export const HOURS_NOW = Date.parse('2027-01-13T12:00:05');
 
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
+export function freezeAtHoursNow({ clock }: Device): void {
+  clock.freezeAt(HOURS_NOW);
 }
 
 export async function openHoursTab(): Promise<void> {
@@ -29,14 +30,12 @@ export async function renderHoursTab(
     'timeEntries',
     entries.map((fields) => createTimeEntry({ ...fields, userId: user.id })),
   );
-  const device = await createDevice();
-  device.clock.freezeAt(HOURS_NOW);
-  await renderApp(device);
-  await signIn(user);
+  const device = await renderSignedInApp(user, freezeAtHoursNow);
   await openHoursTab();
   return device;
 }
 
-export function readTimeEntries(user: User): Promise<TimeEntry[]> {
-  return queryDocuments('timeEntries', { userId: user.id });
+/** Waits until the server has exactly one time entry of `user`, with `expectedFields`. */
+export async function waitForSingleEntry(user: User, expectedFields: object): Promise<void> {
+  await waitForDocuments('timeEntries', { userId: user.id }, [expectedFields]);
 }

@@ -3,9 +3,11 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import type { Receipt } from '@/domain/schemas/receipt';
 import type { User } from '@/domain/schemas/user';
 
-import { queryDocuments } from './admin';
 import { openLink, renderSignedInApp } from './app';
 import type { Device } from './device';
+import { setFixedDate } from './fixedDate';
+import { pressButton } from './gestures';
+import { waitForDocuments } from './serverAssertions';
 import { waitUntil } from './waitUntil';
 
 export async function openReceiptList(device: Device): Promise<void> {
@@ -13,14 +15,11 @@ export async function openReceiptList(device: Device): Promise<void> {
   await screen.findByRole('button', { name: 'Add receipt' });
 }
 
+/** Opens the receipts of `user` on a phone whose date is `FIXED_DATE`. */
 export async function renderReceiptList(user: User): Promise<Device> {
-  const device = await renderSignedInApp(user);
+  const device = await renderSignedInApp(user, setFixedDate);
   await openReceiptList(device);
   return device;
-}
-
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Scans from the list and waits for the form. */
@@ -43,10 +42,6 @@ export async function submitReceipt(buttonName = 'Submit receipt'): Promise<void
 
 /** Waits until the server has exactly one receipt of `user`. */
 export async function waitForStoredReceipt(user: User): Promise<Receipt> {
-  let receipts: Receipt[] = [];
-  await waitUntil(async () => {
-    receipts = await queryDocuments('receipts', { userId: user.id });
-    expect(receipts).toHaveLength(1);
-  });
-  return receipts[0] as Receipt;
+  const [receipt] = await waitForDocuments('receipts', { userId: user.id }, [{}]);
+  return receipt as Receipt;
 }

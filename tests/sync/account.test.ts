@@ -2,7 +2,7 @@ import { CACHE_KEY_PREFIX, getQueueKeyPrefix, listKeys } from '@/repositories/st
 import { plannerQueries } from '@/sync/queries';
 
 import { changeUserRole, deactivateUser, queryDocuments, seedUser } from '../support/admin';
-import { restartRuntime, signInRuntime } from '../support/runtime';
+import { signInRuntime, startRuntime } from '../support/runtime';
 import { waitUntil } from '../support/waitUntil';
 import {
   createFinishedEntry,
@@ -10,6 +10,7 @@ import {
   getVisibleDocuments,
   startSyncedDevice,
   waitForEmptyQueue,
+  waitForFirstSync,
 } from './support/syncHelpers';
 
 const DEACTIVATED = { status: 'signedOut', notice: 'deactivated' };
@@ -36,7 +37,7 @@ describe('sign-out', () => {
     const { user, runtime } = await signOutWithTwoPendingChanges();
 
     const otherSession = await signInRuntime(runtime, await seedUser());
-    await waitUntil(() => expect(otherSession.store.getState().lastSyncedAt).not.toBeNull());
+    await waitForFirstSync(otherSession);
 
     expect(getMutations(otherSession)).toEqual([]);
     expect(getVisibleDocuments(otherSession, 'timeEntries')).toEqual([]);
@@ -68,7 +69,7 @@ describe('deactivation', () => {
     await device.quit();
     await deactivateUser(user.id);
 
-    const runtime = await restartRuntime(device);
+    const runtime = await startRuntime(device);
 
     await waitUntil(() => expect(runtime.store.getState()).toEqual(DEACTIVATED));
   });

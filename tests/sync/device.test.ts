@@ -1,15 +1,18 @@
-import { addDays, HOUR_MS, toDatetime, toLocalDate } from '@/domain/dates';
+import { addDays, HOUR_MS, toDatetime } from '@/domain/dates';
 import { HOURS_LINK } from '@/domain/links';
 import { getPushRegistrationKey } from '@/repositories/storageKeys';
 import { createPushController } from '@/sync/pushController';
 
-import { deactivateUser, readDocument, seedDocument, seedUser } from '../support/admin';
-import { createProject, createShift, createTimeEntry, createUniqueId } from '../support/builders';
-import { createDevice } from '../support/device';
-import { getSession, restartRuntime, signInRuntime, startRuntime } from '../support/runtime';
+import { deactivateUser, readDocument, seedUser } from '../support/admin';
+import { createTimeEntry, createUniqueId } from '../support/builders';
+import { FIXED_DATE, setFixedDate } from '../support/fixedDate';
+import { getSession, restartRuntime, signInRuntime } from '../support/runtime';
+import { seedNightShift } from '../support/seeds';
+import { waitForDocument } from '../support/serverAssertions';
 import { waitUntil } from '../support/waitUntil';
+import { startSignedInDevice, waitForFirstSync } from './support/syncHelpers';
 
-const SHIFT_DATE = addDays(toLocalDate(Date.now()), 3);
+const SHIFT_DATE = addDays(FIXED_DATE, 3);
 
 function startPush(device, runtime) {
   const stopPush = createPushController(
@@ -21,23 +24,8 @@ function startPush(device, runtime) {
   return stopPush;
 }
 
-async function signInDevice(user, configure = (_device) => {}) {
-  const device = await createDevice();
-  configure(device);
-  const runtime = await startRuntime(device);
-  const session = await signInRuntime(runtime, user);
-  return { device, runtime, session };
-}
-
-function waitForUser(user, getFields) {
-  return waitUntil(async () =>
-    expect(await readDocument('users', user.id)).toMatchObject(getFields()),
-  );
-}
-
-async function registerDevice(user, configure?) {
-  const { device, runtime, session } = await signInDevice(user, configure);
-  await waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
+async function registerDevice(user, configureDevice?) {
+  const { device, runtime, session } = await startSignedInDevice(user, configureDevice);
   const stopPush = startPush(device, runtime);
   await waitUntil(() => {
     expect(session.store.getState().user.pushTokens).toContain(device.push.token);
@@ -46,13 +34,9 @@ async function registerDevice(user, configure?) {
   return { device, runtime, stopPush };
 }
 
-/** Seeds a shift from 18:00 to 02:00. */
 async function seedUserWithShift() {
   const user = await seedUser();
-  const project = await seedDocument('projects', createProject());
-  const start = toDatetime(SHIFT_DATE, '18:00');
-  const end = toDatetime(addDays(SHIFT_DATE, 1), '02:00');
-  await seedDocument('shifts', createShift({ userId: user.id, projectId: project.id, start, end }));
+  await seedNightShift(SHIFT_DATE, { userId: user.id });
   return user;
 }
 
@@ -60,10 +44,10 @@ describe('push registration', () => {
   it('adds the token to those of other phones, with the locale', async () => {
     const user = await seedUser({ pushTokens: [`apns:${createUniqueId('token')}`] });
     const { device } = await registerDevice(user, ({ system }) => (system.languageCodes = ['nl']));
-    await waitForUser(user, () => ({
+    await waitForDocument('users', user.id, {
       pushTokens: [...user.pushTokens, device.push.token],
       locale: 'nl',
-    }));
+    });
   });
 
   it('replaces a rotated token on foreground', async () => {
@@ -71,7 +55,7 @@ describe('push registration', () => {
     const { device } = await registerDevice(user);
     device.push.token = `fcm:${createUniqueId('token')}`;
     device.connectivity.setForeground(true);
-    await waitForUser(user, () => ({ pushTokens: [device.push.token] }));
+    await waitForDocument('users', user.id, { pushTokens: [device.push.token] });
   });
 
   it('writes a language that was chosen offline once online', async () => {
@@ -80,7 +64,7 @@ describe('push registration', () => {
     device.goOffline();
     await runtime.preferences.update({ language: 'nl' });
     device.goOnline();
-    await waitForUser(user, () => ({ locale: 'nl' }));
+    await waitForDocument('users', user.id, { locale: 'nl' });
   });
 
   it('does not overwrite the locale of another phone at launch', async () => {
@@ -100,7 +84,7 @@ describe('push registration', () => {
     const user = await seedUser();
     const { device, runtime } = await registerDevice(user);
     await runtime.preferences.update({ pushDisabledUserIds: [user.id] });
-    await waitForUser(user, () => ({ pushTokens: [] }));
+    await waitForDocument('users', user.id, { pushTokens: [] });
     expect(device.push.token).toBeNull();
   });
 
@@ -117,7 +101,7 @@ describe('push registration', () => {
 describe('widget and reminders', () => {
   it('still has a shift from 18:00 to 02:00 at 00:30', async () => {
     const now = toDatetime(addDays(SHIFT_DATE, 1), '00:30');
-    const { device } = await signInDevice(await seedUserWithShift(), ({ clock }) =>
+    const { device } = await startSignedInDevice(await seedUserWithShift(), ({ clock }) =>
       clock.setTime(now),
     );
     await waitUntil(() =>
@@ -128,7 +112,7 @@ describe('widget and reminders', () => {
   });
 
   it('follows a language change', async () => {
-    const { device, runtime } = await signInDevice(await seedUser());
+    const { device, runtime } = await startSignedInDevice(await seedUser());
     await waitUntil(() => expect(device.widget.state?.emptyText).toBe('No shifts planned'));
     await runtime.preferences.update({ language: 'nl' });
     await waitUntil(() => expect(device.widget.state?.emptyText).toBe('Geen diensten gepland'));
@@ -136,9 +120,9 @@ describe('widget and reminders', () => {
 
   it('schedules the timer reminder for an offline clock-in', async () => {
     const user = await seedUser();
-    const { device, runtime, session } = await signInDevice(user);
+    const { device, runtime, session } = await startSignedInDevice(user);
     await runtime.preferences.update({ isTimerReminderEnabled: true });
-    await waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
+    await waitForFirstSync(session);
     device.goOffline();
     const entry = createTimeEntry({ userId: user.id, start: Date.now(), running: true });
     await session.queue.save('timeEntries', entry, null);
@@ -153,7 +137,7 @@ describe('widget and reminders', () => {
 describe('sign-out', () => {
   async function registerDeviceWithShift() {
     const user = await seedUserWithShift();
-    const { device, runtime, stopPush } = await registerDevice(user);
+    const { device, runtime, stopPush } = await registerDevice(user, setFixedDate);
     await runtime.preferences.update({ shiftReminderMinutes: 60 });
     await waitUntil(() => expect(device.reminders.scheduled).toHaveLength(1));
     stopPush();
@@ -169,7 +153,7 @@ describe('sign-out', () => {
   it('removes the token from the user document when online', async () => {
     const { user, runtime } = await registerDeviceWithShift();
     await runtime.signOut();
-    await waitForUser(user, () => ({ pushTokens: [] }));
+    await waitForDocument('users', user.id, { pushTokens: [] });
   });
 
   it('releases the device when offline', async () => {

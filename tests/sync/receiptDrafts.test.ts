@@ -4,14 +4,13 @@ import { createDraftFromImages, createDraftFromPdf } from '@/screens/Receipts/ca
 
 import { readDocument, seedUser } from '../support/admin';
 import { createReceipt } from '../support/builders';
-import { createDevice } from '../support/device';
-import { getSession, restartRuntime, signInRuntime, startRuntime } from '../support/runtime';
+import { getSession, restartRuntime, signInRuntime } from '../support/runtime';
 import { waitUntil } from '../support/waitUntil';
+import { startSignedInDevice, waitForEmptyQueue } from './support/syncHelpers';
 
 async function startSession() {
-  const [user, device] = await Promise.all([seedUser(), createDevice()]);
-  const runtime = await startRuntime(device);
-  const session = await signInRuntime(runtime, user);
+  const user = await seedUser();
+  const { device, runtime, session } = await startSignedInDevice(user);
   const { services } = device;
   const context = { services, session, languageTag: 'en-GB', paidWith: 'own_money' } as const;
   const listDraftKeys = () =>
@@ -95,7 +94,7 @@ describe('receipt drafts', () => {
     const { device, session, listDraftKeys, scanDraft } = await startSession();
     const { receipt } = await scanDraft();
     await session.queue.save('receipts', receipt, null);
-    await waitUntil(() => expect(session.queue.store.getState().mutations).toEqual([]));
+    await waitForEmptyQueue(session);
 
     await restartRuntime(device);
 

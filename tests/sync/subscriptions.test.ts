@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from '@/domain/dates';
+import { DAY_MS } from '@/domain/dates';
 import { getCacheKeyPrefix } from '@/repositories/storageKeys';
 
 import {
@@ -15,11 +15,8 @@ import { createFinishedEntry, getVisibleDocuments, startSyncedDevice } from './s
 
 async function startWithShift() {
   const user = await seedUser();
-  const start = Date.now() + DAY_MS;
-  const shift = await seedDocument(
-    'shifts',
-    createShift({ userId: user.id, start, end: start + HOUR_MS }),
-  );
+  const shift = createShift({ userId: user.id, start: Date.now() + DAY_MS });
+  await seedDocument('shifts', shift);
   const synced = await startSyncedDevice(user);
   const manifestKey = `${getCacheKeyPrefix(user.id)}shifts/manifest`;
   await waitUntil(() => expect(synced.device.storage.entries.has(manifestKey)).toBe(true));

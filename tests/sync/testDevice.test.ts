@@ -1,18 +1,19 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { FirebaseError } from 'firebase/app';
-import { doc, runTransaction } from 'firebase/firestore';
+import { doc, getDocFromServer, runTransaction } from 'firebase/firestore';
 
 import { readDocument, seedUser } from '../support/admin';
 import { createDevice } from '../support/device';
-import { getSession, restartRuntime, signInRuntime, startRuntime } from '../support/runtime';
+import { runWithEmulatorLock } from '../support/emulatorLock';
+import { getSession, restartRuntime } from '../support/runtime';
 import { waitUntil } from '../support/waitUntil';
+import { startSignedInDevice, startSyncedDevice } from './support/syncHelpers';
 
-// The offline tests are only as good as the device and the proxy that these tests check.
+// These tests check the device and the proxy, on which every offline test depends.
 
 async function createSignedInDevice() {
   const user = await seedUser();
-  const device = await createDevice();
-  await signInRuntime(await startRuntime(device), user);
+  const { device } = await startSignedInDevice(user);
   return { user, device };
 }
 
@@ -29,9 +30,10 @@ function commitPushToken({ services }, userId) {
 it('keeps the Auth session across a restart', async () => {
   const { user, device } = await createSignedInDevice();
 
-  getSession(await restartRuntime(device));
+  const session = getSession(await restartRuntime(device));
   await device.services.firebase.auth.authStateReady();
 
+  expect(session.userId).toBe(user.id);
   expect(device.services.firebase.auth.currentUser.uid).toBe(user.id);
 });
 
@@ -73,4 +75,29 @@ it('applies a commit whose response it drops', async () => {
   await dropped;
 
   expect((await readDocument('users', user.id)).pushTokens).toContain(`fcm:${user.id}`);
+});
+
+describe('the emulator lock', () => {
+  /** Holds the lock while `operation` starts, and expects it to finish only after the release. */
+  async function expectBlockedBy(type, operation) {
+    let result;
+    await runWithEmulatorLock(type, async () => {
+      result = operation();
+      await expect(withTimeout(() => result, 500)).rejects.toThrow('timed out');
+    });
+    await result;
+  }
+
+  it('delays a commit until an attach has finished', async () => {
+    const { user, device } = await createSignedInDevice();
+
+    await expectBlockedBy('attach', () => commitPushToken(device, user.id));
+  });
+
+  it('delays an attach until a commit has finished', async () => {
+    const { device } = await startSyncedDevice(await seedUser());
+    const reference = doc(device.services.firebase.firestore, 'vehicles', 'missing');
+
+    await expectBlockedBy('commit', () => getDocFromServer(reference));
+  });
 });

@@ -3,10 +3,15 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
+import { MAX_MEDIA_BYTES } from '@/domain/media';
+
 import { createDirectoryStorage } from '../../../dev/functions/directoryStorage';
 import { createMediaFunctions } from '../../../functions/src/media/mediaFunctions';
-import { MAX_MEDIA_BYTES } from '../../../src/domain/media';
 import { getTokenClaims, setUpIsolatedDatabase } from '../../support/server/testDatabase';
+import { expectErrorCode } from '../serverHarness';
+
+// The handlers log the storage failures that these tests cause.
+jest.mock('firebase-functions/logger');
 
 const PDF = Buffer.from('%PDF-1.7 first receipt');
 const OTHER_PDF = Buffer.from('%PDF-1.7 second receipt');
@@ -65,15 +70,13 @@ describe('uploadMedia', () => {
     ['HTML', () => Buffer.from('<html>%PDF-1.7</html>')],
     ['a JPEG under a pdf key', () => JPEG],
   ])('rejects %s', async (_, createContent) => {
-    await expect(uploadFile(createContent())).rejects.toMatchObject({ code: 'invalid-argument' });
+    await expectErrorCode(uploadFile(createContent()), 'invalid-argument');
   });
 
   it('rejects malformed base64', async () => {
     const data = { key, base64: `${PDF.toString('base64')}*` };
 
-    await expect(callFunction('uploadMedia', 'crew', data)).rejects.toMatchObject({
-      code: 'invalid-argument',
-    });
+    await expectErrorCode(callFunction('uploadMedia', 'crew', data), 'invalid-argument');
   });
 
   it.each([
@@ -82,13 +85,11 @@ describe('uploadMedia', () => {
     ['an unknown collection', 'shifts/crew/1.pdf'],
     ['over 255 characters', `receipts/crew/${'a'.repeat(255)}.pdf`],
   ])('rejects a key with %s', async (_, invalidKey) => {
-    await expect(uploadFile(PDF, invalidKey)).rejects.toMatchObject({ code: 'invalid-argument' });
+    await expectErrorCode(uploadFile(PDF, invalidKey), 'invalid-argument');
   });
 
   it("rejects another user's key", async () => {
-    await expect(uploadFile(PDF, 'receipts/colleague/1.pdf')).rejects.toMatchObject({
-      code: 'permission-denied',
-    });
+    await expectErrorCode(uploadFile(PDF, 'receipts/colleague/1.pdf'), 'permission-denied');
   });
 
   it('succeeds without a second write when an upload is repeated', async () => {
@@ -106,7 +107,7 @@ describe('uploadMedia', () => {
   ])('does not overwrite a file that %s stored', async (_, storeFile) => {
     await storeFile();
 
-    await expect(uploadFile(OTHER_PDF)).rejects.toMatchObject({ code: 'already-exists' });
+    await expectErrorCode(uploadFile(OTHER_PDF), 'already-exists');
 
     expect(await storage.read(key)).toEqual(PDF);
   });
@@ -133,12 +134,12 @@ describe('uploadMedia', () => {
   it.each(['read', 'write'])('fails with unavailable when storage.%s fails', async (method) => {
     jest.spyOn(storage, method).mockRejectedValue(new Error('Share offline'));
 
-    await expect(uploadFile(PDF)).rejects.toMatchObject({ code: 'unavailable' });
+    await expectErrorCode(uploadFile(PDF), 'unavailable');
   });
 
   it('completes an interrupted write when the upload is retried', async () => {
     jest.spyOn(storage, 'write').mockRejectedValueOnce(new Error('Connection reset'));
-    await expect(uploadFile(PDF)).rejects.toMatchObject({ code: 'unavailable' });
+    await expectErrorCode(uploadFile(PDF), 'unavailable');
     await storage.write(key, PDF.subarray(0, 8));
 
     await uploadFile(PDF);
@@ -162,9 +163,7 @@ describe('downloadMedia', () => {
   it('denies a receipt to another crew member', async () => {
     await uploadFile(PDF);
 
-    await expect(callFunction('downloadMedia', 'colleague', { key })).rejects.toMatchObject({
-      code: 'permission-denied',
-    });
+    await expectErrorCode(callFunction('downloadMedia', 'colleague', { key }), 'permission-denied');
   });
 
   it('returns a damage photo to another crew member', async () => {
@@ -179,22 +178,19 @@ describe('downloadMedia', () => {
   it('denies a damage photo to an inactive user', async () => {
     const data = { key: 'damageReports/crew/1.jpg' };
 
-    await expect(callFunction('downloadMedia', 'deactivatedPlanner', data)).rejects.toMatchObject({
-      code: 'permission-denied',
-    });
+    await expectErrorCode(
+      callFunction('downloadMedia', 'deactivatedPlanner', data),
+      'permission-denied',
+    );
   });
 
   it('fails with not-found for a missing file', async () => {
-    await expect(callFunction('downloadMedia', 'crew', { key })).rejects.toMatchObject({
-      code: 'not-found',
-    });
+    await expectErrorCode(callFunction('downloadMedia', 'crew', { key }), 'not-found');
   });
 
   it('fails with unavailable when the storage fails', async () => {
     jest.spyOn(storage, 'read').mockRejectedValue(new Error('Share offline'));
 
-    await expect(callFunction('downloadMedia', 'crew', { key })).rejects.toMatchObject({
-      code: 'unavailable',
-    });
+    await expectErrorCode(callFunction('downloadMedia', 'crew', { key }), 'unavailable');
   });
 });

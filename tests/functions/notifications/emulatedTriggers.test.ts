@@ -6,6 +6,7 @@ import { callFunction } from '@/repositories/callables';
 import { readDocument, seedDocument, seedUser, updateDocument } from '../../support/admin';
 import { createProject, createShift, createUniqueId } from '../../support/builders';
 import { createSignedInClients } from '../../support/device';
+import { waitForDocument } from '../../support/serverAssertions';
 import { waitUntil } from '../../support/waitUntil';
 
 /** Returns the pushes that the sender in dev/functions logged for `token`. */
@@ -47,8 +48,6 @@ describe('notification triggers in the Functions emulator', () => {
 
     await updateDocument('users', nextUser.id, { pushTokens: [token] });
 
-    await waitUntil(async () =>
-      expect((await readDocument('users', previousUser.id)).pushTokens).toEqual([]),
-    );
+    await waitForDocument('users', previousUser.id, { pushTokens: [] });
   });
 });

@@ -1,31 +1,27 @@
 import { randomUUID } from 'node:crypto';
 
-import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { parseDocument } from '@/domain/collections';
 
-import { createServerContext } from '../../../functions/src/core/serverContext';
 import { createNotificationFunctions } from '../../../functions/src/notifications/notificationFunctions';
-import { parseDocument } from '../../../src/domain/collections';
-import { createStoredFields } from '../../support/server/storedFields';
+import { setUpEmptyDatabase } from '../../support/server/testDatabase';
 
 export const NOW = Date.parse('2027-01-10T12:00+01:00');
 
 /** Runs the triggers' handlers on demand, in a project of its own that has users anna and bram. */
-export async function createNotificationFixture() {
-  const projectId = `demo-push-${randomUUID().slice(0, 8)}`;
-  const app = initializeApp({ projectId }, projectId);
-  const context = { ...createServerContext(app), getNow: () => NOW, timeZone: 'Europe/Amsterdam' };
+export function setUpNotificationTest(name: string) {
+  const database = setUpEmptyDatabase(`demo-push-${name}`);
+  const context = { ...database.context, getNow: () => NOW, timeZone: 'Europe/Amsterdam' };
   const { firestore } = context;
-  const send = jest.fn(async () => 'sent');
+  const send = jest.fn();
 
-  await firestore
-    .batch()
-    .set(firestore.doc('users/anna'), createStoredFields('users', { pushTokens: ['fcm:anna'] }))
-    .set(firestore.doc('users/bram'), createStoredFields('users', { pushTokens: ['apns:bram'] }))
-    .set(firestore.doc('projects/gala'), { name: 'Winter Gala' })
-    .commit();
+  beforeEach(async () => {
+    send.mockReset().mockResolvedValue('sent');
+    await database.seedDocument('users/anna', { pushTokens: ['fcm:anna'] });
+    await database.seedDocument('users/bram', { pushTokens: ['apns:bram'] });
+    await database.seedDocument('projects/gala');
+  });
 
   return {
-    firestore,
     send,
     triggers: createNotificationFunctions(context, { send }),
 
@@ -43,9 +39,7 @@ export async function createNotificationFixture() {
     },
 
     listPushes: () => send.mock.calls.map(([token, message]) => ({ token, ...message })),
-    getPushTokens: async (userId) =>
-      (await firestore.doc(`users/${userId}`).get()).get('pushTokens'),
-    close: () => deleteApp(app),
+    getPushTokens: async (userId) => (await database.readDocument(`users/${userId}`))?.pushTokens,
   };
 }
 

@@ -1,12 +1,6 @@
-import { createNotificationFixture, createShiftFields } from './notificationFixture';
+import { createShiftFields, setUpNotificationTest } from './notificationFixture';
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createNotificationFixture();
-});
-
-afterEach(() => fixture.close());
+const fixture = setUpNotificationTest('delivery');
 
 function createShiftEvent(shiftId = 'shift-1') {
   return fixture.writeDocument(`shifts/${shiftId}`, createShiftFields());

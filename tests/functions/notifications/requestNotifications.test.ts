@@ -1,14 +1,8 @@
-import { createNotificationFixture } from './notificationFixture';
+import { setUpNotificationTest } from './notificationFixture';
 
 const LEAVE = { userId: 'anna', from: '2027-01-15', to: '2027-01-20', hours: 32 };
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createNotificationFixture();
-});
-
-afterEach(() => fixture.close());
+const fixture = setUpNotificationTest('requests');
 
 function writeLeave(fields) {
   return fixture.writeDocument('leaveRequests/leave-1', { ...LEAVE, ...fields });

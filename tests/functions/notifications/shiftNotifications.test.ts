@@ -1,15 +1,12 @@
-import { createNotificationFixture, createShiftFields, NOW } from './notificationFixture';
+import { createShiftFields, NOW, setUpNotificationTest } from './notificationFixture';
+
+// The handlers log the invalid write that one test makes.
+jest.mock('firebase-functions/logger');
 
 const LATER_START = { start: new Date('2027-01-16T18:00+01:00') };
 const PAST_PERIOD = { start: new Date(NOW - 2000), end: new Date(NOW - 1000) };
 
-let fixture;
-
-beforeEach(async () => {
-  fixture = await createNotificationFixture();
-});
-
-afterEach(() => fixture.close());
+const fixture = setUpNotificationTest('shifts');
 
 function writeShift(fields) {
   return fixture.writeDocument('shifts/shift-1', fields);

@@ -33,14 +33,26 @@ export function getTokenClaims(userId: TestUserId) {
   return role === undefined ? {} : { role };
 }
 
-/** Connects the Admin SDK to `projectId` for one test file. */
-function setUpDatabase(projectId: string) {
+async function clearProject(projectId: string) {
+  const path = `emulator/v1/projects/${projectId}/databases/(default)/documents`;
+  const url = `http://${process.env.FIRESTORE_EMULATOR_HOST}/${path}`;
+  const response = await fetch(url, { method: 'DELETE' });
+  if (!response.ok) throw new Error(`Clearing ${projectId} failed with status ${response.status}`);
+}
+
+/** Uses a project without triggers, which has no documents at the start of each test. */
+export function setUpEmptyDatabase(projectId: string) {
   const app = initializeApp({ projectId }, projectId);
   const context = createServerContext(app);
+  beforeEach(() => clearProject(projectId));
   afterAll(() => deleteApp(app));
 
   return {
     context,
+    async deleteAuthUsers() {
+      const { users } = await context.auth.listUsers();
+      await Promise.all(users.map(({ uid }) => context.auth.deleteUser(uid)));
+    },
     async seedDocument(path: string, overrides?: Fields) {
       await context.firestore.doc(path).set(createStoredFields(path, overrides));
     },
@@ -52,21 +64,12 @@ function setUpDatabase(projectId: string) {
   };
 }
 
-export async function clearEmulator(host: string | undefined, path: string) {
-  const response = await fetch(`http://${host}/emulator/v1/projects/${path}`, { method: 'DELETE' });
-  if (!response.ok) throw new Error(`Clearing ${path} failed with status ${response.status}`);
-}
-
 /** Uses a project without triggers, which holds only `TEST_USERS` at the start of each test. */
 export function setUpIsolatedDatabase(projectId: string) {
-  const database = setUpDatabase(projectId);
+  const database = setUpEmptyDatabase(projectId);
   const { firestore } = database.context;
 
   beforeEach(async () => {
-    await clearEmulator(
-      process.env.FIRESTORE_EMULATOR_HOST,
-      `${projectId}/databases/(default)/documents`,
-    );
     const batch = firestore.batch();
     for (const [userId, { fields }] of Object.entries(TEST_USERS)) {
       if (fields) batch.set(firestore.doc(`users/${userId}`), createStoredFields('users', fields));

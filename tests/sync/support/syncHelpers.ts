@@ -5,19 +5,29 @@ import type { SessionQueries } from '@/sync/queries';
 import type { UserSession } from '@/sync/userSession';
 
 import { createTimeEntry } from '../../support/builders';
-import { createDevice } from '../../support/device';
+import { createDevice, type Device } from '../../support/device';
 import { signInRuntime, startRuntime } from '../../support/runtime';
 import { waitUntil } from '../../support/waitUntil';
 
 export const TODAY = toLocalDate(Date.now());
 
+/** Launches the runtime on a new device, after calling `configureDevice`, and signs `user` in. */
+export async function startSignedInDevice(user: User, configureDevice?: (device: Device) => void) {
+  const device = await createDevice();
+  configureDevice?.(device);
+  const runtime = await startRuntime(device);
+  return { device, runtime, session: await signInRuntime(runtime, user) };
+}
+
+export function waitForFirstSync(session: UserSession) {
+  return waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
+}
+
 /** Signs `user` in on a new device and waits for the first complete sync. */
 export async function startSyncedDevice(user: User) {
-  const device = await createDevice();
-  const runtime = await startRuntime(device);
-  const session = await signInRuntime(runtime, user);
-  await waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
-  return { device, runtime, session };
+  const signedInDevice = await startSignedInDevice(user);
+  await waitForFirstSync(signedInDevice.session);
+  return signedInDevice;
 }
 
 export function getVisibleDocuments(session: UserSession, name: keyof SessionQueries) {
@@ -43,14 +53,7 @@ export function waitForRejection(session: UserSession) {
 
 export function createRunningEntry(user: User, startTime = '08:00') {
   const start = toDatetime(TODAY, startTime);
-  return createTimeEntry({
-    userId: user.id,
-    date: TODAY,
-    start,
-    end: null,
-    breakMinutes: 0,
-    running: true,
-  });
+  return createTimeEntry({ userId: user.id, start, running: true });
 }
 
 export function createFinishedEntry(user: User) {

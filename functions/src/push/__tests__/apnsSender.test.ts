@@ -2,27 +2,18 @@ import { generateKeyPairSync } from 'node:crypto';
 
 import { ApnsClient } from 'apns2';
 
-import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
 import { createApnsSender } from '../apnsSender';
-
-const message = {
-  title: 'New shift',
-  body: 'Sat 16 Jan',
-  data: { link: 'showday://shifts/1', userId: 'anna' },
-  collapseId: 'updates',
-};
+import { MESSAGE, startGateway } from './gatewayFixture';
 
 let gateway;
-let response;
 let client;
 
 function sendMessage() {
-  return createApnsSender(client).send('abc123', message);
+  return createApnsSender(client).send('abc123', MESSAGE);
 }
 
 beforeEach(async () => {
-  response = { status: 200 };
-  gateway = await startLoopbackServer(() => response);
+  gateway = await startGateway();
   const { privateKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   client = new ApnsClient({
     host: '127.0.0.1',
@@ -69,7 +60,7 @@ describe('createApnsSender', () => {
     [410, 'ExpiredToken'],
     [400, 'BadDeviceToken'],
   ])('reports an invalid token for %i %s', async (status, reason) => {
-    response = { status, body: JSON.stringify({ reason }) };
+    gateway.setResponse(status, { reason });
 
     await expect(sendMessage()).resolves.toBe('invalidToken');
   });
@@ -79,7 +70,7 @@ describe('createApnsSender', () => {
     [403, 'InvalidProviderToken'],
     [400, 'DeviceTokenNotForTopic'],
   ])('rejects for %i %s', async (status, reason) => {
-    response = { status, body: JSON.stringify({ reason }) };
+    gateway.setResponse(status, { reason });
 
     await expect(sendMessage()).rejects.toMatchObject({ reason });
   });

@@ -4,37 +4,23 @@ import { connect } from 'node:net';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getMessaging } from 'firebase-admin/messaging';
 
-import { startLoopbackServer } from '../../../../tests/support/loopbackServer';
 import { createFcmSender } from '../fcmSender';
-
-const message = {
-  title: 'New shift',
-  body: 'Sat 16 Jan',
-  data: { link: 'showday://shifts/1', userId: 'anna' },
-  collapseId: 'updates',
-};
+import { MESSAGE, startGateway } from './gatewayFixture';
 
 let gateway;
-let response;
 let app;
-
-function setResponse(status, body) {
-  const headers = { 'content-type': 'application/json' };
-  response = { status, headers, body: JSON.stringify(body) };
-}
 
 function setErrorResponse(status, errorCode, errorMessage) {
   const details = [{ '@type': 'type.googleapis.com/google.firebase.fcm.v1.FcmError', errorCode }];
-  setResponse(status, { error: { code: status, message: errorMessage, details } });
+  gateway.setResponse(status, { error: { code: status, message: errorMessage, details } });
 }
 
 function sendMessage() {
-  return createFcmSender(getMessaging(app)).send('abc:123', message);
+  return createFcmSender(getMessaging(app)).send('abc:123', MESSAGE);
 }
 
 beforeEach(async () => {
-  setResponse(200, { name: 'projects/demo-fcm/messages/1' });
-  gateway = await startLoopbackServer(() => response);
+  gateway = await startGateway({ name: 'projects/demo-fcm/messages/1' });
   // The Admin SDK has no host option, so this agent opens every connection to the mock.
   const httpAgent = new Agent();
   httpAgent.createConnection = () => connect(gateway.port, '127.0.0.1');

@@ -1,11 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DAY_MS, toLocalDate } from '@/domain/dates';
+import { SESSION_KEY } from '@/repositories/storageKeys';
 
 import { seedDocument, seedUser } from '../support/admin';
 import { renderApp, renderSignedInApp } from '../support/app';
 import { createCallsheet, createProject, createShift } from '../support/builders';
 import { registerCleanup } from '../support/cleanup';
+import { createDevice } from '../support/device';
+import { findAndPress, pressButton } from '../support/gestures';
 import { waitUntil } from '../support/waitUntil';
 
 /** Syncs one shift and its unopened callsheet to a device, and force-quits the app. */
@@ -51,7 +54,21 @@ describe('a signed-in launch', () => {
     const device = await createSyncedDevice();
     device.goOffline();
     await renderApp(device);
-    fireEvent.press(await screen.findByRole('button', { name: 'Callsheet' }));
+    await findAndPress('Callsheet');
     expect(await screen.findByText('Loading at dock 3')).toBeOnTheScreen();
   });
+});
+
+it('starts on retry after the storage could not be read', async () => {
+  const device = await createDevice();
+  const getItem = jest.spyOn(device.storage, 'getItem');
+  const readEntry = async (key) => device.storage.entries.get(key) ?? null;
+  getItem.mockImplementation((key) =>
+    key === SESSION_KEY ? Promise.reject(new Error('I/O error')) : readEntry(key),
+  );
+  await renderApp(device);
+  await screen.findByText('Showday couldn’t start');
+  getItem.mockRestore();
+  pressButton('Try again');
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
 });
