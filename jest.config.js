@@ -95,6 +95,7 @@ const ANDROID_ACCEPTANCE_PATTERN = 'acceptance/{[0-9]*,planning}.test.tsx';
 module.exports = {
   // Jest's default leaves one core idle, which is half of a 2-core machine.
   maxWorkers: Math.min(availableParallelism(), 4),
+  testSequencer: `${SUPPORT}/sequencer.js`,
   testTimeout: 60_000,
   workerIdleMemoryLimit: '2GB',
   projects: [
