@@ -1,6 +1,8 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { MonthCalendar } from '@/components/MonthCalendar';
 import { QueryState } from '@/components/QueryState';
@@ -58,13 +60,24 @@ export function CalendarScreen() {
           />
         )}
       />
-      <QueryState isCompact status={status} onRetry={refresh}>
-        <DayShifts
-          date={selectedDate}
-          today={today}
-          shifts={shiftsByDate.get(selectedDate) ?? []}
+      {status === 'offline' ? (
+        // On a small phone QueryState's title is off screen, and the month appears to have no shifts.
+        <Banner
+          tone="warning"
+          icon={CloudOff}
+          title={t('common.offline.title')}
+          message={t('common.offline.message')}
+          action={{ label: t('common.retry'), onPress: refresh }}
         />
-      </QueryState>
+      ) : (
+        <QueryState isCompact status={status} onRetry={refresh}>
+          <DayShifts
+            date={selectedDate}
+            today={today}
+            shifts={shiftsByDate.get(selectedDate) ?? []}
+          />
+        </QueryState>
+      )}
     </Screen>
   );
 }

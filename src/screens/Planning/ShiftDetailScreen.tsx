@@ -55,8 +55,8 @@ export function ShiftDetailScreen({ route, navigation }: ScreenProps<'ShiftDetai
       }
     >
       <ShiftOverviewCard shift={shift} isOwn={isOwn} now={now} />
-      <ShiftLinksCard shift={shift} isOwn={isOwn} />
       <ShiftLocationSection shift={shift} />
+      <ShiftLinksCard shift={shift} isOwn={isOwn} />
       <TextSection title={t('planning.shift.notes')} text={shift.notes} />
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +15,14 @@ import { StageLights } from './components/StageLights';
 
 /** The space that the password field and the submit button need below the focused field. */
 const KEYBOARD_CLEARANCE = 160;
+/** Below this height, the tagline and the form's title would push the buttons off screen. */
+const MIN_REGULAR_HEIGHT = 700;
 
 export function SignInScreen({ notice }: { notice: SignOutNotice | null }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isShort = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -33,17 +36,21 @@ export function SignInScreen({ notice }: { notice: SignOutNotice | null }) {
         <View style={styles.hero}>
           <StageLights />
           <AppLogo />
-          <Text variant="title" style={styles.appName}>
+          <Text role="heading" variant="title" style={styles.appName}>
             {t('signIn.appName')}
           </Text>
-          <Text color="secondary" align="center" style={styles.tagline}>
-            {t('signIn.tagline')}
-          </Text>
+          {!isShort && (
+            <Text color="secondary" align="center" style={styles.tagline}>
+              {t('signIn.tagline')}
+            </Text>
+          )}
         </View>
         <View style={[styles.sheet, { paddingBottom: insets.bottom + spacing.sm }]}>
-          <Text role="heading" variant="heading">
-            {t('signIn.title')}
-          </Text>
+          {!isShort && (
+            <Text role="heading" variant="heading" style={styles.title}>
+              {t('signIn.title')}
+            </Text>
+          )}
           <SignInForm notice={notice} />
           <Text variant="caption" color="secondary" align="center">
             {t('signIn.accountHint')}
@@ -67,6 +74,7 @@ const useStyles = createStyleHook(({ colors }) =>
     },
     appName: { marginTop: spacing.md, fontSize: 34, lineHeight: 42 },
     tagline: { paddingHorizontal: spacing.xl, fontSize: 16 },
+    title: { marginBottom: spacing.lg },
     sheet: {
       paddingHorizontal: spacing.xl,
       paddingTop: spacing.xl,

@@ -2,7 +2,7 @@ export const hours = {
   addEntry: 'Add entry',
   entries: 'Entries',
   breakDuration: '{{duration}}\u00A0break',
-  flagged: 'Flagged by your planner',
+  flagged: 'Flagged',
   reviewed: 'Reviewed',
   balance: {
     overtime: 'Overtime',
@@ -13,7 +13,7 @@ export const hours = {
     progress: 'Hours worked against your contract',
     backToCurrent: 'Back to this week',
     emptyTitle: 'No hours this week',
-    emptyMessage: 'Clock in when you start, or add an entry afterwards.',
+    emptyMessage: 'Your hours appear here when you clock out or add an entry.',
   },
   timer: {
     clockIn: 'Clock in',
@@ -30,7 +30,7 @@ export const hours = {
     clockedIn: 'Clocked in at {{time}}',
     clockedOut: 'Clocked out · {{duration}}',
     forgottenTitle: 'Forgot to clock out?',
-    forgottenMessage: 'Your timer has been running for more than 16 hours.',
+    forgottenMessage: 'Your timer has been running for more than 16\u00A0hours.',
     correct: 'Correct entry',
     problems: {
       tooLong: 'An entry can be at most 24 hours. Enter the time you stopped.',
@@ -60,6 +60,7 @@ export const hours = {
     saved: 'Entry saved',
     runningHint: 'Your timer is running. Choose an end time to clock out.',
     openBreakHint: 'Your break since {{time}} is not included.',
+    flaggedTitle: 'Flagged by your planner',
     reviewHint: 'Saving a change clears this flag.',
     overlapTitle: 'Overlaps another entry',
     longWarning: 'This is more than 16 hours. Check the times.',

@@ -3,6 +3,7 @@ export const planning = {
     morning: 'Good morning, {{name}}',
     afternoon: 'Good afternoon, {{name}}',
     evening: 'Good evening, {{name}}',
+    short: 'Hi, {{name}}',
   },
   nextShift: 'Next shift',
   currentShift: 'Current shift',

@@ -7,6 +7,6 @@ export const calendar: Translation<typeof english> = {
   nextMonth: 'Volgende maand',
   shiftCount_one: '{{count}} dienst',
   shiftCount_other: '{{count}} diensten',
-  noShifts: 'Geen diensten op deze dag',
+  noShifts: 'Geen diensten',
   setAvailability: 'Geef je beschikbaarheid door',
 };

@@ -6,6 +6,7 @@ export const planning: Translation<typeof english> = {
     morning: 'Goedemorgen, {{name}}',
     afternoon: 'Goedemiddag, {{name}}',
     evening: 'Goedenavond, {{name}}',
+    short: 'Hoi, {{name}}',
   },
   nextShift: 'Volgende dienst',
   currentShift: 'Huidige dienst',
@@ -42,6 +43,6 @@ export const planning: Translation<typeof english> = {
     email: 'Mail {{name}}',
     emptyTitle: 'Nog niets te zien',
     emptyMessage: 'Calltijden, logistiek en contacten verschijnen zodra je planner ze toevoegt.',
-    notFoundTitle: 'Deze callsheet bestaat niet meer',
+    notFoundTitle: 'Dit callsheet bestaat niet meer',
   },
 };

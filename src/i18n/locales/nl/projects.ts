@@ -27,8 +27,8 @@ export const projects: Translation<typeof english> = {
   empty: {
     all: { title: 'Geen projecten', message: 'Projecten verschijnen hier zodra ze gepland zijn.' },
     mine: {
-      title: 'Je staat niet op een project',
-      message: 'Met je eerste dienst hoor je bij een project.',
+      title: 'Nog geen projecten',
+      message: 'Een project verschijnt hier zodra je er een dienst hebt.',
     },
     crew: {
       title: 'Nog geen crew',

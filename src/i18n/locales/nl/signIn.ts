@@ -31,11 +31,11 @@ export const signIn: Translation<typeof english> = {
     sessionEnded: {
       title: 'Je bent uitgelogd',
       message:
-        'Log opnieuw in. Wijzigingen die nog niet zijn verstuurd staan nog op deze telefoon.',
+        'Log opnieuw in. Wijzigingen die nog niet zijn verstuurd, staan nog op deze telefoon.',
     },
   },
   reset: {
-    title: 'Nieuw wachtwoord instellen',
+    title: 'Nieuw wachtwoord',
     message: 'We mailen je een link om een nieuw wachtwoord te kiezen.',
     submit: 'Link versturen',
     sentTitle: 'Kijk in je inbox',

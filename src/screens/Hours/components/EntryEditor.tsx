@@ -51,7 +51,7 @@ export function EntryEditor({ title, source }: { title: string; source: EntryFor
         <Banner
           tone="danger"
           icon={Flag}
-          title={t('hours.flagged')}
+          title={t('hours.form.flaggedTitle')}
           message={entry.reviewComment ?? t('hours.form.reviewHint')}
         />
       )}

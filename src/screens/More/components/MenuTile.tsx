@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import { IconSquare } from '@/components/IconSquare';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { ToneName } from '@/theme/themes';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
@@ -24,6 +25,7 @@ interface MenuTileProps {
 export function MenuTile({ title, subtitle, icon, tone, onPress }: MenuTileProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Touchable
@@ -36,7 +38,12 @@ export function MenuTile({ title, subtitle, icon, tone, onPress }: MenuTileProps
           <ChevronRight size={18} color={colors.textSecondary} />
         </View>
         <View>
-          <Text variant="rowTitle" numberOfLines={1} adjustsFontSizeToFit style={styles.title}>
+          <Text
+            variant={isNarrow ? 'label' : 'rowTitle'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.title}
+          >
             {title}
           </Text>
           <Text variant="caption" color="secondary">

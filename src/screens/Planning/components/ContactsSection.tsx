@@ -2,7 +2,7 @@ import Mail from 'lucide-react-native/icons/mail';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { RowCard } from '@/components/RowCard';
@@ -12,9 +12,8 @@ import { Touchable } from '@/components/Touchable';
 import { useLinkActions } from '@/components/useLinkActions';
 import { createEmailUrl, createPhoneUrl } from '@/domain/contacts/contactUrls';
 import type { Callsheet } from '@/domain/schemas/callsheet';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
-
-const MIN_TEXT_WIDTH = 130;
 
 type Contact = Callsheet['contacts'][number];
 
@@ -36,8 +35,8 @@ export function ContactsSection({ contacts }: { contacts: readonly Contact[] }) 
 function ContactRow({ contact }: { contact: Contact }) {
   const { t } = useTranslation();
   const { openUrl } = useLinkActions();
-  const { fontScale } = useWindowDimensions();
-  const textsStyle = [styles.texts, { flexBasis: MIN_TEXT_WIDTH * fontScale }];
+  const isNarrow = useIsNarrowWindow();
+  const textsStyle = [styles.texts, isNarrow && styles.fullWidth];
   const name = contact.label;
   const actions = [
     {
@@ -109,6 +108,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  texts: { flexGrow: 1, justifyContent: 'center', maxWidth: '100%', minHeight: MIN_TOUCH_SIZE },
+  texts: { flexGrow: 1, flexBasis: 0, justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
+  fullWidth: { flexBasis: '100%' },
   actions: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -9,6 +9,7 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import type { Callsheet } from '@/domain/schemas/callsheet';
 import type { Project } from '@/domain/schemas/project';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useSession } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -47,16 +48,19 @@ function CallsheetRow({ callsheet: { id, projectId, date, callTimes } }: { calls
   const { formatDate } = useFormatters();
   const navigation = useNavigation();
   const today = useToday();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <ListRow
       title={formatDate(date, 'long')}
       subtitle={t('projects.callTimeCount', { count: callTimes.length })}
       leading={
-        <IconSquare
-          icon={ClipboardList}
-          tone={date < today ? 'neutral' : getToneForId(projectId)}
-        />
+        !isNarrow && (
+          <IconSquare
+            icon={ClipboardList}
+            tone={date < today ? 'neutral' : getToneForId(projectId)}
+          />
+        )
       }
       trailing={date === today && <Badge label={t('common.today')} />}
       onPress={() => navigation.navigate('Callsheet', { callsheetId: id })}

@@ -7,6 +7,7 @@ import { Card } from '@/components/Card';
 import { IconSquare } from '@/components/IconSquare';
 import { Text } from '@/components/Text';
 import type { Project } from '@/domain/schemas/project';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatters } from '@/i18n/useFormatters';
 import { getToneForId } from '@/theme/getToneForId';
 import { spacing } from '@/theme/tokens';
@@ -18,11 +19,12 @@ const PINNED_TEXT_PROPS = { numberOfLines: 2, maxFontSizeMultiplier: 1.3 };
 export function ProjectSummary({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Card>
       <View style={styles.line}>
-        <IconSquare icon={Folder} tone={getToneForId(project.id)} />
+        {!isNarrow && <IconSquare icon={Folder} tone={getToneForId(project.id)} />}
         <View style={styles.fill}>
           <Text role="heading" variant="heading" {...PINNED_TEXT_PROPS}>
             {project.name}

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { Text } from '@/components/Text';
 import type { Project } from '@/domain/schemas/project';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { MIN_TOUCH_SIZE, radius, spacing } from '@/theme/tokens';
 import { createStyleHook, useTheme } from '@/theme/useTheme';
 
@@ -17,7 +18,7 @@ import { TasksTab } from './TasksTab';
 
 const Tab = createMaterialTopTabNavigator<Record<ProjectTabName, undefined>>();
 
-/** The five English labels fit 390 pt at this size. */
+/** The five labels fit 320 pt at this size. */
 const LABEL_FONT_SIZE = 14;
 
 const TABS = [
@@ -32,6 +33,7 @@ export function ProjectTabs({ project }: { project: Project }) {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
   const styles = useStyles();
+  const isNarrow = useIsNarrowWindow();
 
   return (
     <Tab.Navigator
@@ -44,8 +46,8 @@ export function ProjectTabs({ project }: { project: Project }) {
         tabBarActiveTintColor: tones.primary.color,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarPressColor: tones.primary.tint,
-        tabBarStyle: styles.tabBar,
-        tabBarItemStyle: styles.tab,
+        tabBarStyle: [styles.tabBar, isNarrow && styles.narrowTabBar],
+        tabBarItemStyle: [styles.tab, isNarrow && styles.narrowTab],
         tabBarLabel: renderLabel,
         tabBarIndicatorStyle: styles.indicator,
       }}
@@ -78,6 +80,8 @@ const useStyles = createStyleHook(({ tones }) =>
       shadowOpacity: 0,
     },
     tab: { width: 'auto', minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 10, paddingVertical: 0 },
+    narrowTabBar: { marginHorizontal: spacing.sm },
+    narrowTab: { paddingHorizontal: 6 },
     indicator: { height: 3, borderRadius: radius.pill, backgroundColor: tones.primary.color },
   }),
 );

@@ -104,7 +104,7 @@ export function SignInForm({ notice }: { notice: SignOutNotice | null }) {
 }
 
 const styles = StyleSheet.create({
-  form: { gap: spacing.md, paddingTop: spacing.lg },
+  form: { gap: spacing.md },
   visibilityButton: { marginRight: -spacing.sm },
   buttons: { gap: spacing.xs },
 });
