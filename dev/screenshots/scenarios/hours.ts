@@ -10,6 +10,11 @@ async function openFlaggedEntry({ t, tap }: ScenarioContext): Promise<void> {
 export const scenarios: Scenario[] = [
   { name: 'week', link },
   { name: 'week-end', link, steps: ({ scrollToEnd }) => scrollToEnd() },
+  {
+    name: 'flagged',
+    link,
+    steps: ({ page, t }) => page.getByText(t('hours.flagged')).scrollIntoViewIfNeeded(),
+  },
   { name: 'freelancer', user: 'mila', link },
   { name: 'empty', user: 'yara', link },
   { name: 'running', user: 'joris', link },
@@ -25,6 +30,12 @@ export const scenarios: Scenario[] = [
     user: 'joris',
     link,
     configure: ({ clock }) => clock.advanceBy(15 * 3_600_000),
+  },
+  {
+    name: 'running-12-hours',
+    user: 'joris',
+    link,
+    configure: ({ clock }) => clock.advanceBy(10 * 3_600_000),
   },
   { name: 'overtime', link: 'showday://overtime' },
   { name: 'overtime-empty', user: 'yara', link: 'showday://overtime' },
@@ -46,6 +57,17 @@ export const scenarios: Scenario[] = [
       await fill('Time picker', '22:00');
       await tap(t('common.done'));
       await tap(t('hours.form.endsNextDay'));
+    },
+  },
+  {
+    name: 'form-end-before-start',
+    link,
+    async steps({ t, tap, fill }) {
+      await tap(t('hours.shiftsWithoutHours.add'));
+      await tap(t('hours.form.end'));
+      await fill('Time picker', '02:00');
+      await tap(t('common.done'));
+      await tap(t('common.save'));
     },
   },
   { name: 'form-flagged', link, steps: openFlaggedEntry },

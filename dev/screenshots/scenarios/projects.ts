@@ -1,3 +1,4 @@
+import { relaunchDuringFirstLoad, relaunchWithLongNames, relaunchWithoutCache } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://projects';
@@ -16,6 +17,9 @@ export const scenarios: Scenario[] = [
       await tap(t('projects.tabs.callsheets'));
     },
   },
+  { name: 'first-load', steps: ({ page }) => relaunchDuringFirstLoad(page, link) },
+  { name: 'offline-without-cache', steps: ({ page }) => relaunchWithoutCache(page, link) },
+  { name: 'crew-long-names', steps: ({ page }) => relaunchWithLongNames(page, `${link}/gala`) },
   ...TABS.map((tab): Scenario => ({
     name: tab,
     link,
