@@ -17,6 +17,7 @@ interface FormScreenProps {
   submitLabel: string;
   onSubmit: () => void;
   isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
   /** While true, leaving the screen asks for confirmation. */
   isDirty: boolean;
   /** Set to true after a save or delete: the screen then goes back without confirmation. */
@@ -32,6 +33,7 @@ export function FormScreen({
   submitLabel,
   onSubmit,
   isSubmitting = false,
+  isSubmitDisabled,
   isDirty,
   isFinished = false,
   notice,
@@ -60,7 +62,12 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: bottomInset }}>
         <ScreenFooter onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
           {notice}
-          <Button label={submitLabel} onPress={onSubmit} isLoading={isSubmitting || isFinished} />
+          <Button
+            label={submitLabel}
+            onPress={onSubmit}
+            isLoading={isSubmitting || isFinished}
+            isDisabled={isSubmitDisabled}
+          />
         </ScreenFooter>
       </KeyboardStickyView>
       <DiscardSheet

@@ -206,4 +206,11 @@ describe('edit conflict', () => {
     await deleteDocument('shifts', shift.id);
     expect(await screen.findByText('This shift was cancelled')).toBeOnTheScreen();
   });
+
+  it('disables the save button of a cancelled shift', async () => {
+    const { shift } = await openShift();
+    await deleteDocument('shifts', shift.id);
+    await screen.findByText('This shift was cancelled');
+    expect(screen.getByRole('button', { name: 'Save shift' })).toBeDisabled();
+  });
 });

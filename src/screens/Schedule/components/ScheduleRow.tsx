@@ -6,6 +6,7 @@ import { Avatar } from '@/components/Avatar';
 import { ListRow } from '@/components/ListRow';
 import type { ShiftWarning } from '@/domain/schedule/warnings';
 import type { Shift } from '@/domain/schemas/shift';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useFormatters } from '@/i18n/useFormatters';
 
@@ -22,11 +23,14 @@ export const ScheduleRow = memo(function ScheduleRow({
   const { formatTimeRange } = useFormatters();
   const navigation = useNavigation();
   const name = usePersonName(shift.userId);
+  const separator = useIsNarrowWindow() ? '\n' : ' · ';
 
   return (
     <ListRow
       title={name}
-      subtitle={[formatTimeRange(shift.start, shift.end), shift.role].filter(Boolean).join(' · ')}
+      subtitle={[formatTimeRange(shift.start, shift.end), shift.role]
+        .filter(Boolean)
+        .join(separator)}
       leading={<Avatar userId={shift.userId} name={name} />}
       onPress={() => navigation.navigate('ShiftEditor', { shiftId: shift.id })}
     >

@@ -37,6 +37,7 @@ export function ShiftEditor({ title, base, initialValues, onLoad, onDuplicate }:
   const actions = useShiftActions(base, userIds);
   const schedule = useScheduleWeek(getWeekStartDate(date));
   const warnings = useCandidateWarnings(schedule.week, form.period, base?.id, actions.mutationId);
+  const isCancelled = actions.conflict?.kind === 'cancelled';
 
   function finishEditing(message: string): void {
     showSuccessToast(message);
@@ -60,6 +61,7 @@ export function ShiftEditor({ title, base, initialValues, onLoad, onDuplicate }:
       submitLabel={t('schedule.editor.save', { count: Math.max(userIds.length, 1) })}
       onSubmit={() => void submitForm()}
       isSubmitting={actions.isRunning}
+      isSubmitDisabled={isCancelled}
       isDirty={form.isDirty}
       isFinished={isFinished}
       notice={
@@ -84,7 +86,7 @@ export function ShiftEditor({ title, base, initialValues, onLoad, onDuplicate }:
       {base && (
         <ExistingShiftActions
           shift={base}
-          isDisabled={actions.isRunning || actions.conflict?.kind === 'cancelled'}
+          isDisabled={actions.isRunning || isCancelled}
           onDuplicate={() => onDuplicate(base)}
           onCancel={() => void cancelShift(base)}
         />
