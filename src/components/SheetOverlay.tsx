@@ -61,6 +61,9 @@ const useStyles = createStyleHook(({ colors, overlayShadow }) =>
     background: {
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,
+      // In dark, the shadow does not separate a sheet without a scrim from the card behind it.
+      borderTopWidth: 1,
+      borderColor: colors.border,
       backgroundColor: colors.surface,
       boxShadow: overlayShadow,
       pointerEvents: 'none',

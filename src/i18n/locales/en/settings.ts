@@ -42,7 +42,7 @@ export const settings = {
     enablePrompt: 'Turn on the lock for Showday',
     enableFailed: 'The lock was not turned on. Try again.',
     lockedTitle: 'Showday is locked',
-    lockedMessage: 'Unlock to see your shifts and hours. Cancelling signs you out.',
+    lockedMessage: 'Unlock to see your shifts and hours.\nCancelling signs you out.',
     unlockPrompt: 'Unlock Showday',
     unlockWith: {
       faceId: 'Unlock with Face ID',

@@ -9,7 +9,7 @@ export const leave: Translation<typeof english> = {
   pendingRequests: 'Open aanvragen',
   thisRequest: 'Deze aanvraag',
   balanceAfter: 'Saldo daarna',
-  upcoming: 'Komend',
+  upcoming: 'Aankomend',
   past: 'Eerder',
   dayCount_one: '{{count}} dag',
   dayCount_other: '{{count}} dagen',
@@ -28,7 +28,7 @@ export const leave: Translation<typeof english> = {
     from: 'Eerste dag',
     to: 'Laatste dag',
     hours: 'Verlofuren',
-    proposal: 'Volgens je contract {{hours}} voor de doordeweekse dagen in deze periode.',
+    proposal: 'Volgens je contract is dat {{hours}} voor de werkdagen in deze periode.',
     noProposal: 'Je contract heeft geen uren op deze dagen. Vul in wat je zou werken.',
     useProposal: 'Gebruik {{hours}}',
     overlap: {

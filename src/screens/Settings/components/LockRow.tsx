@@ -1,13 +1,16 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { BIOMETRIC_ICONS } from '@/components/biometricIcons';
 import { IconSquare } from '@/components/IconSquare';
 import { SwitchRow } from '@/components/SwitchRow';
+import { Text } from '@/components/Text';
 import { showErrorToast } from '@/components/toasts';
 import { useUserPreference } from '@/components/usePreferences';
 import { useBiometricKind } from '@/hooks/useBiometricKind';
 import { useServices } from '@/hooks/useServices';
+import { spacing } from '@/theme/tokens';
 
 export function LockRow() {
   const { t } = useTranslation();
@@ -28,13 +31,25 @@ export function LockRow() {
   }
 
   return (
-    <SwitchRow
-      label={kind ? t(`settings.lock.names.${kind}`) : t('settings.lock.genericName')}
-      description={t(kind === null ? 'settings.lock.needsPasscode' : 'settings.lock.description')}
-      leading={<IconSquare icon={BIOMETRIC_ICONS[kind ?? 'passcode']} tone="success" />}
-      value={isLockEnabled}
-      isDisabled={isPrompting || (!kind && !isLockEnabled)}
-      onChange={(isEnabled) => void (isEnabled ? enableLock() : setIsLockEnabled(false))}
-    />
+    <>
+      <SwitchRow
+        label={kind ? t(`settings.lock.names.${kind}`) : t('settings.lock.genericName')}
+        description={t('settings.lock.description')}
+        leading={<IconSquare icon={BIOMETRIC_ICONS[kind ?? 'passcode']} tone="success" />}
+        value={isLockEnabled}
+        isDisabled={isPrompting || (!kind && !isLockEnabled)}
+        onChange={(isEnabled) => void (isEnabled ? enableLock() : setIsLockEnabled(false))}
+      />
+      {/* Outside the disabled row, whose text is dimmed. */}
+      {kind === null && (
+        <Text variant="caption" color="warning" style={styles.hint}>
+          {t('settings.lock.needsPasscode')}
+        </Text>
+      )}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+});
