@@ -1,5 +1,6 @@
 import { addDays, toLocalDate } from '@/domain/dates';
 
+import { relaunchDuringFirstLoad, relaunchWithoutCache } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://availability';
@@ -34,6 +35,16 @@ export const scenarios: Scenario[] = [
     async steps({ tap, t }) {
       await tap(t('availability.kinds.available'));
       await tap(t('availability.submit'));
+    },
+  },
+  { name: 'shift-conflict', link: getDayLink(0) },
+  { name: 'loading', steps: ({ page }) => relaunchDuringFirstLoad(page, link) },
+  {
+    name: 'offline-without-cache',
+    async steps({ page, scrollToEnd, t }) {
+      await relaunchWithoutCache(page, link);
+      await page.getByText(t('common.offline.title')).last().waitFor();
+      await scrollToEnd();
     },
   },
 ];

@@ -1,5 +1,6 @@
 import { addDays, toLocalDate } from '@/domain/dates';
 
+import { relaunchWithoutCache } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://leave';
@@ -28,4 +29,16 @@ export const scenarios: Scenario[] = [
       await tap(t('availability.submit'));
     },
   },
+  {
+    name: 'queued',
+    user: 'yara',
+    link,
+    isOffline: true,
+    async steps({ tap, fill, t }) {
+      await tap(t('leave.request'));
+      await fill(t('leave.form.hours'), '8');
+      await tap(t('availability.submit'));
+    },
+  },
+  { name: 'offline-without-cache', steps: ({ page }) => relaunchWithoutCache(page, link) },
 ];

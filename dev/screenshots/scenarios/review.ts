@@ -37,4 +37,22 @@ export const scenarios: Scenario[] = [
     isOffline: true,
     steps: ({ tap, t }) => tap(t('common.nextWeek')),
   },
+  {
+    name: 'empty',
+    ...HOURS_REVIEW,
+    async steps({ tap, fill, t }) {
+      await tap(t('common.nextWeek'));
+      await tap(t('review.everyone'));
+      await fill(t('common.search'), 'Bram');
+      await tap(/^Bram/);
+    },
+  },
+  {
+    name: 'running-entry',
+    ...HOURS_REVIEW,
+    async steps({ tap, t }) {
+      await tap(/^Joris/);
+      await tap(t('review.running'));
+    },
+  },
 ];

@@ -1,7 +1,16 @@
-import { relaunchWithLongNames } from '../relaunch';
+import { openLinkOnPage } from '../previewPage';
+import { relaunchApp, relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const SCHEDULE = { user: 'noor', link: 'showday://planner/schedule' } as const;
+
+const RECONNECT_TIMEOUT_MS = 90_000;
+
+async function waitForStoredShifts({ page }: ScenarioContext): Promise<void> {
+  await page.waitForFunction(() =>
+    Object.keys(localStorage).some((key) => /companyShifts.*manifest/.test(key)),
+  );
+}
 
 async function openNewShift({ tap, t }: ScenarioContext): Promise<void> {
   await tap(t('schedule.addShift'));
@@ -15,6 +24,30 @@ async function openPeoplePicker(context: ScenarioContext): Promise<void> {
   await tap(t('schedule.editor.choosePeople'));
   await tap(/^Kwame/);
   await tap(/^Daan/);
+}
+
+/** Opens the editor on a stored shift that differs from the server's, and then reconnects. */
+async function openOutdatedShift(
+  context: ScenarioContext,
+  field: 'id' | 'updatedAt',
+): Promise<void> {
+  const { page, tap, t } = context;
+  await waitForStoredShifts(context);
+  await page.addInitScript((name) => {
+    for (const [key, value] of Object.entries<string>(localStorage)) {
+      if (!key.includes('/companyShifts')) continue;
+      const changeField = (property: string, stored: unknown): unknown =>
+        property === name ? { id: `${stored}-removed`, updatedAt: 1 }[name] : stored;
+      localStorage.setItem(key, JSON.stringify(JSON.parse(value, changeField)));
+    }
+  }, field);
+  await page.route(/google\.firestore/, (route) => route.abort('internetdisconnected'));
+  await relaunchApp(page);
+  await openLinkOnPage(page, SCHEDULE.link);
+  await tap(/^Kwame/);
+  await page.unroute(/google\.firestore/);
+  const titleKey = field === 'id' ? 'cancelledTitle' : 'changedTitle';
+  await page.getByText(t(`schedule.editor.${titleKey}`)).waitFor({ timeout: RECONNECT_TIMEOUT_MS });
 }
 
 export const scenarios: Scenario[] = [
@@ -80,6 +113,17 @@ export const scenarios: Scenario[] = [
   {
     ...SCHEDULE,
     name: 'long-names',
-    steps: ({ page }) => relaunchWithLongNames(page, SCHEDULE.link),
+    async steps(context) {
+      await waitForStoredShifts(context);
+      await relaunchWithLongNames(context.page, SCHEDULE.link);
+      await context.scrollToEnd();
+    },
   },
+  { ...SCHEDULE, name: 'day-end', steps: ({ scrollToEnd }) => scrollToEnd() },
+  {
+    ...SCHEDULE,
+    name: 'editor-changed',
+    steps: (context) => openOutdatedShift(context, 'updatedAt'),
+  },
+  { ...SCHEDULE, name: 'editor-cancelled', steps: (context) => openOutdatedShift(context, 'id') },
 ];

@@ -101,8 +101,15 @@ export const scenarios: Scenario[] = [
     link: SETTINGS_LINK,
     configure: (fakes) => {
       fakes.push.permission = 'denied';
+    },
+  },
+  {
+    name: 'no-passcode',
+    link: SETTINGS_LINK,
+    configure: (fakes) => {
       fakes.biometrics.kind = null;
     },
+    steps: ({ scrollToEnd }) => scrollToEnd(),
   },
   {
     name: 'permission-explanation',
