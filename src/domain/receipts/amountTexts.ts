@@ -7,6 +7,9 @@ import { calculateNetCents, calculateVatCents, type ReceiptAmounts, type VatRate
 export type AmountTexts = Record<AmountField, string>;
 export type AmountField = 'total' | `net${VatRate}` | `vat${VatRate}` | 'nonVatAmount';
 
+/** A minus sign before the digits. The dash in `12,-` means zero cents. */
+const LEADING_MINUS_PATTERN = /^([^\d.,]*)[-−–]/;
+
 /** Returns an empty text for 0, so that a field never has to be cleared before typing. */
 export function formatAmountText(cents: number | null, languageTag: string): string {
   return cents ? formatDecimal(cents, languageTag) : '';
@@ -62,7 +65,7 @@ export function calculateNetText(vatText: string, rate: VatRate, languageTag: st
 
 /** An empty `text` becomes a minus sign, after which the digits can be typed. */
 export function toggleSign(text: string): string {
-  return text.includes('-') ? text.replace('-', '') : `-${text}`;
+  return LEADING_MINUS_PATTERN.test(text) ? text.replace(LEADING_MINUS_PATTERN, '$1') : `-${text}`;
 }
 
 /** Turns a purchase into its refund, or the reverse. Empty parts stay empty. */

@@ -92,9 +92,10 @@ export function CompanyReceiptsScreen() {
           </>
         }
         empty={
-          <QueryState status={status} onRetry={refresh}>
+          <QueryState isCompact status={status} onRetry={refresh}>
             {documents.length === 0 ? (
               <EmptyState
+                isCompact
                 icon={CheckCheck}
                 tone="success"
                 title={t(`receipts.company.empty.${shownStatus}.title`)}
@@ -102,6 +103,7 @@ export function CompanyReceiptsScreen() {
               />
             ) : (
               <EmptyState
+                isCompact
                 icon={SearchX}
                 tone="neutral"
                 title={t('receipts.company.noMatches')}

@@ -1,5 +1,5 @@
 import { assignTotal, findAmountCorrection } from '../amountCorrections';
-import { calculateVatText, formatAmountText, toggleAllSigns } from '../amountTexts';
+import { calculateVatText, formatAmountText, toggleAllSigns, toggleSign } from '../amountTexts';
 import { createEmptyValues } from '../receiptDraft';
 
 const EMPTY_TEXTS = createEmptyValues('own_money').amounts;
@@ -21,6 +21,14 @@ describe('amount texts', () => {
   it('toggles the sign of every filled amount', () => {
     const texts = { ...EMPTY_TEXTS, total: '10', nonVatAmount: '-0,15' };
     expect(toggleAllSigns(texts)).toEqual({ ...EMPTY_TEXTS, total: '-10', nonVatAmount: '0,15' });
+  });
+
+  it.each([
+    ['12,-', '-12,-'],
+    ['-12,-', '12,-'],
+    ['€ −12', '€ 12'],
+  ])('toggles the sign of "%s" to "%s"', (text, expected) => {
+    expect(toggleSign(text)).toBe(expected);
   });
 
   it('starts an empty total with a minus sign', () => {

@@ -41,7 +41,7 @@ export const receipts = {
     failed: 'The receipt could not be added. Try again.',
   },
   draft: {
-    untitled: 'Scanned receipt',
+    untitled: 'Unknown supplier',
     added: 'Added {{date}}',
     discard: 'Discard',
     discardLabel: 'Discard draft',
@@ -56,7 +56,7 @@ export const receipts = {
     submit: 'Submit receipt',
     save: 'Save changes',
     submitted: 'Receipt submitted',
-    submittedOffline: 'Receipt saved. It is sent when you’re online.',
+    submittedOffline: 'Receipt saved. It will be sent when you’re online.',
     saved: 'Changes saved',
     checkAmounts: 'Check the scanned amounts',
     notRecognized: 'The total could not be read',
@@ -75,7 +75,7 @@ export const receipts = {
       net: 'Set excl. VAT {{rate}}% to {{amount}}',
       sign: 'Change excl. VAT {{rate}}% to {{amount}}',
     },
-    checkFields: 'Check the marked fields above.',
+    checkFields: 'Check the marked fields.',
     duplicateTitle: 'Already submitted?',
     duplicateMessage: 'Your receipt from {{supplier}} has the same date and total.',
     projectFromShift: 'Project · from that day’s shift',
@@ -116,12 +116,16 @@ export const receipts = {
     noMatchesMessage: 'Choose another person or payment method.',
     empty: {
       submitted: { title: 'All receipts are processed', message: 'New ones appear here.' },
-      processed: { title: 'No processed receipts', message: 'None is dated {{date}} or later.' },
+      processed: {
+        title: 'No processed receipts',
+        message: 'Receipts from {{date}} onwards appear here once processed.',
+      },
     },
     processedSince: 'Showing receipts dated {{date}} or later',
     markProcessed: 'Mark processed',
     confirmTitle: 'Mark as processed?',
-    confirmMessage: 'The receipt of {{amount}} from {{supplier}} can then no longer be changed.',
+    confirmMessage:
+      'After this, the {{amount}} receipt from {{supplier}} can no longer be changed.',
     processed: 'Receipt marked processed',
   },
 } as const;

@@ -1,10 +1,10 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Text } from '@/components/Text';
-import { findAmountCorrection } from '@/domain/receipts/amountCorrections';
 import { calculateDifferenceCents, type ReceiptAmounts } from '@/domain/receipts/vat';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -25,32 +25,21 @@ export function BalancedLine({ totalCents }: { totalCents: number }) {
   );
 }
 
-interface MismatchBannerProps {
+interface MismatchBannerProps extends Pick<ComponentProps<typeof Banner>, 'tone' | 'action'> {
   amounts: ReceiptAmounts;
-  tone: 'warning' | 'danger';
-  onCorrect: (amounts: ReceiptAmounts) => void;
 }
 
-export function MismatchBanner({ amounts, tone, onCorrect }: MismatchBannerProps) {
+export function MismatchBanner({ amounts, ...bannerProps }: MismatchBannerProps) {
   const { t } = useTranslation();
   const { formatEuros } = useFormatters();
   const differenceCents = calculateDifferenceCents(amounts);
-  const correction = findAmountCorrection(amounts);
-  const action = correction && {
-    label: t(`receipts.form.correction.${correction.kind}`, {
-      rate: correction.rate,
-      amount: formatEuros(correction.amounts[`net${correction.rate}Cents`]),
-    }),
-    onPress: () => onCorrect(correction.amounts),
-  };
 
   return (
     <Banner
-      tone={tone}
+      {...bannerProps}
       message={t(differenceCents > 0 ? 'receipts.form.tooLow' : 'receipts.form.tooHigh', {
         difference: formatEuros(Math.abs(differenceCents)),
       })}
-      action={action ?? undefined}
     />
   );
 }

@@ -20,6 +20,7 @@ import { hasTotalMismatch, type ReceiptAmounts } from '@/domain/receipts/vat';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
+import { useCorrectionAction } from '../hooks/useCorrectionAction';
 import type { ReceiptControl } from '../receiptControl';
 import { BalancedLine, MismatchBanner } from './AmountBalance';
 import { AssignTotalButtons } from './AssignTotalButtons';
@@ -37,6 +38,7 @@ export function AmountFields({ control }: { control: ReceiptControl }) {
   const amounts = parseAmountTexts(texts);
   const isComparable = amounts !== null && amounts.totalCents !== 0;
   const isMismatch = isComparable && hasTotalMismatch(amounts);
+  const correctionAction = useCorrectionAction(texts, onChange);
 
   function changeTexts(changedTexts: Partial<AmountTexts>): void {
     onChange({ ...texts, ...changedTexts });
@@ -88,10 +90,11 @@ export function AmountFields({ control }: { control: ReceiptControl }) {
         />
       )}
       {isMismatch && (
+        // After a refused submit, MismatchNotice has the correction.
         <MismatchBanner
           amounts={amounts}
           tone={formState.isSubmitted ? 'danger' : 'warning'}
-          onCorrect={replaceAmounts}
+          action={formState.isSubmitted ? undefined : correctionAction}
         />
       )}
       <View style={styles.summary}>

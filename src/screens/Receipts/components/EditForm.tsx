@@ -24,13 +24,15 @@ export function EditForm({ base, isProcessed }: EditFormProps) {
   const { queue } = useSession();
   const runWrite = useLocalWrite();
   const [isFinished, setIsFinished] = useState(false);
+  // The company's platform can store a draft, which a save submits.
+  const isDraft = base.status === 'draft';
 
   async function saveReceipt(fields: ReceiptFields): Promise<void> {
     if (isProcessed) return;
     const receipt = { ...base, ...fields };
     if (!isEqual(receipt, base)) {
       if (!(await runWrite(() => queue.save('receipts', receipt, base)))) return;
-      showSuccessToast(t('receipts.form.saved'));
+      showSuccessToast(t(isDraft ? 'receipts.form.submitted' : 'receipts.form.saved'));
     }
     setIsFinished(true);
   }
@@ -41,7 +43,7 @@ export function EditForm({ base, isProcessed }: EditFormProps) {
       initialValues={convertReceiptToValues(base, languageTag)}
       title={t('receipts.form.editTitle')}
       pdfCard={<PdfCard mediaKey={base.pdfPath} />}
-      submitLabel={t('receipts.form.save')}
+      submitLabel={t(isDraft ? 'receipts.form.submit' : 'receipts.form.save')}
       problem={isProcessed ? t('receipts.detail.locked') : undefined}
       isFinished={isFinished}
       onSubmit={saveReceipt}

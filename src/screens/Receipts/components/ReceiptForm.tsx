@@ -8,6 +8,7 @@ import { Banner } from '@/components/Banner';
 import { Card } from '@/components/Card';
 import { FormScreen } from '@/components/FormScreen';
 import { RowCard } from '@/components/RowCard';
+import type { AmountTexts } from '@/domain/receipts/amountTexts';
 import type { ReceiptFields, ReceiptValues } from '@/domain/receipts/receiptDraft';
 import { createReceiptFormSchema } from '@/domain/receipts/receiptForm';
 import { useToday } from '@/hooks/useToday';
@@ -16,6 +17,7 @@ import { spacing } from '@/theme/tokens';
 import { useShiftProjectId } from '../hooks/useShiftProjectId';
 import { AmountFields } from './AmountFields';
 import { DuplicateWarning } from './DuplicateWarning';
+import { MismatchNotice } from './MismatchNotice';
 import { NoteField } from './NoteField';
 import { PaymentMethodField } from './PaymentMethodField';
 import { ProjectField } from './ProjectField';
@@ -49,7 +51,7 @@ export function ReceiptForm({
 }: ReceiptFormProps) {
   const { t } = useTranslation();
   const today = useToday();
-  const { control, formState, handleSubmit, subscribe } = useForm({
+  const { control, formState, handleSubmit, setValue, subscribe } = useForm({
     resolver: zodResolver(createReceiptFormSchema(today, (error) => t(`receipts.errors.${error}`))),
     defaultValues: initialValues,
   });
@@ -69,9 +71,19 @@ export function ReceiptForm({
     void handleSubmit((fields) => onSubmit({ ...fields, projectId }))();
   }
 
-  const hasErrors = Object.keys(errors).length > 0;
-  const inputProblem = errors.amounts?.message ?? t('receipts.form.checkFields');
-  const notice = hasErrors ? inputProblem : problem;
+  function correctAmounts(texts: AmountTexts): void {
+    setValue('amounts', texts, { shouldDirty: true, shouldValidate: true });
+  }
+
+  function renderNotice(): ReactNode {
+    const mismatch = errors.amounts?.message;
+    if (mismatch) {
+      return <MismatchNotice control={control} message={mismatch} onCorrect={correctAmounts} />;
+    }
+    const message = Object.keys(errors).length > 0 ? t('receipts.form.checkFields') : problem;
+    if (message) return <Banner tone="danger" message={message} />;
+    return <DuplicateWarning control={control} receiptId={receiptId} />;
+  }
 
   return (
     <FormScreen
@@ -79,13 +91,7 @@ export function ReceiptForm({
       onSubmit={submitForm}
       isSubmitting={isSubmitting}
       isDirty={isDirty && !isInputStored}
-      notice={
-        notice ? (
-          <Banner tone="danger" message={notice} />
-        ) : (
-          <DuplicateWarning control={control} receiptId={receiptId} />
-        )
-      }
+      notice={renderNotice()}
     >
       {pdfCard}
       <Card style={styles.amounts}>
