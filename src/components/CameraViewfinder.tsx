@@ -54,13 +54,13 @@ export function CameraViewfinder({ deniedMessage, ...previewProps }: CameraViewf
       );
     case 'denied':
       return (
-        <ScrollView>
+        <ScrollView contentContainerStyle={styles.state}>
           <CameraDeniedState isCompact message={deniedMessage} secondaryAction={retryAction} />
         </ScrollView>
       );
     case 'failed':
       return (
-        <ScrollView>
+        <ScrollView contentContainerStyle={styles.state}>
           <EmptyState
             isCompact
             icon={CameraOff}
@@ -109,6 +109,8 @@ const useStyles = createStyleHook(({ colors }) =>
       borderRadius: radius.card,
       backgroundColor: colors.scrim,
     },
+    // Hides the card's shadow, which the scroll view would clip on three sides.
+    state: { overflow: 'hidden', borderRadius: radius.card },
     torch: { position: 'absolute', top: spacing.md, right: spacing.md },
   }),
 );

@@ -5,6 +5,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { Image, StyleSheet, View } from 'react-native';
 
 import type { DamageReport } from '@/domain/schemas/equipment';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { usePersonName } from '@/hooks/usePersonName';
 import { useToday } from '@/hooks/useToday';
@@ -25,6 +26,7 @@ interface DamageReportRowProps {
 export function DamageReportRow({ report, subjectName }: DamageReportRowProps) {
   const navigation = useNavigation();
   const { formatTimestamp } = useFormatters();
+  const isNarrow = useIsNarrowWindow();
   const reporterName = usePersonName(report.userId);
   const createdAtText = formatTimestamp(report.createdAt, useToday());
 
@@ -39,6 +41,7 @@ export function DamageReportRow({ report, subjectName }: DamageReportRowProps) {
           <PhotoThumbnail mediaKey={report.photoPath} />
         )
       }
+      hasChevron={!isNarrow}
       onPress={() => navigation.navigate('DamageReportDetail', { reportId: report.id })}
     >
       <Text numberOfLines={2}>{report.description}</Text>

@@ -25,7 +25,7 @@ export function OpenDamageSection({ subject, title, emptyMessage }: OpenDamageSe
 
   return (
     <Section title={title}>
-      <QueryState status={reports.length > 0 ? 'ready' : status} onRetry={refresh}>
+      <QueryState isCompact status={reports.length > 0 ? 'ready' : status} onRetry={refresh}>
         <RowCard>
           {reports.map((report) => (
             <DamageReportRow key={report.id} report={report} />

@@ -46,11 +46,11 @@ export const damage = {
   detail: {
     damageTitle: 'Damage report',
     defectTitle: 'Defect report',
-    reportedAt: 'Reported {{time}}',
-    resolvedAt: 'Resolved {{time}}',
+    reportedAt: 'Reported · {{time}}',
+    resolvedAt: 'Resolved · {{time}}',
     resolve: 'Mark as resolved',
     confirmTitle: 'Resolve this report?',
-    confirmMessage: 'Crew no longer see it as open. You cannot reopen it.',
+    confirmMessage: 'Crew will no longer see it as open. You cannot reopen it.',
     confirm: 'Resolve',
     done: 'Report resolved',
   },
@@ -60,7 +60,10 @@ export const damage = {
     openCount: 'Open · {{count}}',
     recentDays: 'Last {{count}} days',
     empty: {
-      open: { title: 'No open reports', message: 'Damage and defects that crew report show here.' },
+      open: {
+        title: 'No open reports',
+        message: 'Damage and defects reported by crew appear here.',
+      },
       resolved: {
         title: 'Nothing resolved lately',
         message: 'Resolved reports stay here for {{count}} days.',

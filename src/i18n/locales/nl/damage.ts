@@ -50,8 +50,8 @@ export const damage: Translation<typeof english> = {
   detail: {
     damageTitle: 'Schademelding',
     defectTitle: 'Defectmelding',
-    reportedAt: 'Gemeld {{time}}',
-    resolvedAt: 'Opgelost {{time}}',
+    reportedAt: 'Gemeld · {{time}}',
+    resolvedAt: 'Opgelost · {{time}}',
     resolve: 'Markeren als opgelost',
     confirmTitle: 'Is deze melding opgelost?',
     confirmMessage: 'De crew ziet de melding dan niet meer als open. Heropenen kan niet.',

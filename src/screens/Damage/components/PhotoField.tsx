@@ -91,7 +91,7 @@ const useStyles = createStyleHook(({ colors }) =>
       borderColor: colors.border,
       borderRadius: radius.input,
     },
-    photo: { height: 160, borderRadius: radius.input, backgroundColor: colors.input },
+    photo: { aspectRatio: 3 / 2, borderRadius: radius.input, backgroundColor: colors.input },
     actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
     action: { flexGrow: 1 },
   }),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
 
@@ -11,24 +10,15 @@ import { usePersonName } from '@/hooks/usePersonName';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
 
-import { SubjectRow } from './SubjectRow';
-
 export function ReportFacts({ report }: { report: DamageReport }) {
-  const { itemId, vehicleId, userId, createdAt, resolvedAt } = report;
+  const { userId, createdAt, resolvedAt } = report;
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatTimestamp } = useFormatters();
   const today = useToday();
   const reporterName = usePersonName(userId);
 
-  function openSubject(): void {
-    if (itemId !== null) navigation.navigate('ItemDetail', { itemId });
-    else if (vehicleId !== null) navigation.navigate('VehicleDetail', { vehicleId });
-  }
-
   return (
     <RowCard>
-      <SubjectRow subject={report} onPress={openSubject} />
       <ListRow
         title={reporterName}
         subtitle={t('damage.detail.reportedAt', { time: formatTimestamp(createdAt, today) })}

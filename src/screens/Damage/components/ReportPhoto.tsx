@@ -1,3 +1,4 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
@@ -15,7 +16,9 @@ export function ReportPhoto({ mediaKey }: { mediaKey: string }) {
   const { uri, status, retry } = useMediaUri(mediaKey);
   const [isEnlarged, setIsEnlarged] = useState(false);
 
-  if (status === 'offline') return <Banner tone="warning" message={t('damage.photo.offline')} />;
+  if (status === 'offline') {
+    return <Banner tone="warning" icon={CloudOff} message={t('damage.photo.offline')} />;
+  }
   if (status === 'error') {
     return (
       <Banner
@@ -48,7 +51,7 @@ export function ReportPhoto({ mediaKey }: { mediaKey: string }) {
         title={t('damage.photo.title')}
         height="full"
       >
-        <Image source={{ uri }} resizeMode="contain" style={styles.image} />
+        <Image source={{ uri }} resizeMode="contain" style={styles.enlargedImage} />
       </Sheet>
     </>
   );
@@ -64,5 +67,7 @@ const useStyles = createStyleHook(({ colors }) =>
       backgroundColor: colors.surface,
     },
     image: { flex: 1 },
+    // The margin cancels the sheet's padding.
+    enlargedImage: { flex: 1, marginHorizontal: -20 },
   }),
 );
