@@ -7,9 +7,10 @@ import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { OpenDamageSection } from '@/components/OpenDamageSection';
 import { PendingChangesBanner } from '@/components/PendingChangesBanner';
 import { Screen } from '@/components/Screen';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { getLastReadingKm } from '@/domain/vehicles/odometer';
 import { useDocument } from '@/hooks/useDocument';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -23,6 +24,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleD
   const { vehicleId } = route.params;
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const { document: vehicle, status } = useDocument('vehicles', vehicleId);
   const { logs, status: logStatus } = useOdometerLogs(vehicleId);
   const [openSheet, setOpenSheet] = useState<'reading' | 'correction' | null>(null);
@@ -37,6 +39,7 @@ export function VehicleDetailScreen({ route, navigation }: ScreenProps<'VehicleD
   return (
     <Screen
       title={t('vehicles.vehicle')}
+      toolbar={!isOnline && <SyncStatusLine />}
       onRefresh={refresh}
       footer={
         <View style={styles.actions}>

@@ -8,10 +8,11 @@ import { NoResultsState } from '@/components/NoResultsState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import type { Vehicle } from '@/domain/schemas/equipment';
 import { searchVehicles } from '@/domain/vehicles/vehicleSearch';
 import { useSessionQuery } from '@/hooks/useQuery';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 
 import { VehicleRow } from './components/VehicleRow';
 
@@ -22,6 +23,7 @@ function renderVehicle(vehicle: Vehicle): ReactElement {
 export function VehiclesScreen() {
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const { documents: vehicles, status } = useSessionQuery('vehicles');
   const [query, setQuery] = useState('');
   const sections = useMemo(
@@ -33,7 +35,12 @@ export function VehiclesScreen() {
     <Screen
       title={t('vehicles.title')}
       body="fixed"
-      toolbar={<SearchField label={t('vehicles.search')} value={query} onChangeText={setQuery} />}
+      toolbar={
+        <>
+          {!isOnline && <SyncStatusLine />}
+          <SearchField label={t('vehicles.search')} value={query} onChangeText={setQuery} />
+        </>
+      }
     >
       <CardList
         sections={sections}

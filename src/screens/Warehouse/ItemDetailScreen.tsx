@@ -8,10 +8,12 @@ import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { OpenDamageSection } from '@/components/OpenDamageSection';
+import { PendingChangesBanner } from '@/components/PendingChangesBanner';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { useDocument } from '@/hooks/useDocument';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 import { typography } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -20,6 +22,7 @@ import { StockCard } from './components/StockCard';
 export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'>) {
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const { document: item, status } = useDocument('items', route.params.itemId);
 
   if (item === null) {
@@ -29,6 +32,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
   return (
     <Screen
       title={t('warehouse.item.title')}
+      toolbar={!isOnline && <SyncStatusLine />}
       onRefresh={refresh}
       footer={
         <Button
@@ -38,6 +42,7 @@ export function ItemDetailScreen({ route, navigation }: ScreenProps<'ItemDetail'
         />
       }
     >
+      <PendingChangesBanner />
       <RowCard>
         <ListRow
           title={item.name}

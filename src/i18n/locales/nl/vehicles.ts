@@ -32,18 +32,18 @@ export const vehicles: Translation<typeof english> = {
   },
   correction: {
     action: 'Corrigeren',
-    title: 'Kilometerstand corrigeren',
+    title: 'Stand corrigeren',
     km: 'Juiste stand in km',
     save: 'Correctie opslaan',
     saved: 'Kilometerstand gecorrigeerd',
     confirmTitle: 'Stand op {{km}} km zetten?',
-    confirmMessage: 'Elke ingevoerde stand boven {{km}} km wordt daarnaar verlaagd.',
+    confirmMessage: 'Hogere standen die al zijn ingevoerd, worden verlaagd naar {{km}} km.',
     confirm: 'Ja, corrigeren',
   },
   errors: {
     required: 'Vul de stand in.',
     notWholeNumber: 'Vul hele kilometers in, zonder decimalen.',
     tooHigh: 'Een stand heeft hoogstens 7 cijfers.',
-    belowLastReading: 'Dit is lager dan de laatste stand, {{km}} km.',
+    belowLastReading: 'Lager dan de laatste stand, {{km}} km.',
   },
 };

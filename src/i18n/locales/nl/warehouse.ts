@@ -29,7 +29,7 @@ export const warehouse: Translation<typeof english> = {
     hint: 'Richt de camera op de barcode of QR-code.',
     denied:
       'Showday heeft de camera nodig om barcodes te lezen. Sta dit toe in de instellingen van je telefoon.',
-    unknownCode: 'Geen artikel heeft de code {{code}}.',
+    unknownCode: 'Geen artikel gevonden met code {{code}}.',
     ambiguousCode: 'Meerdere artikelen hebben de code {{code}}. Zoek om het juiste te kiezen.',
     searchInstead: 'Zelf zoeken',
   },

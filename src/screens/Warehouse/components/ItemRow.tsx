@@ -1,12 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Item } from '@/domain/schemas/equipment';
 import { getStockLevel } from '@/domain/warehouse/stock';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatters } from '@/i18n/useFormatters';
+import { spacing } from '@/theme/tokens';
+import { useTheme } from '@/theme/useTheme';
 
 import { STOCK_TONES } from '../stockTones';
 
@@ -14,6 +18,10 @@ export function ItemRow({ item }: { item: Item }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatNumber } = useFormatters();
+  const { tones } = useTheme();
+  const isNarrow = useIsNarrowWindow();
+  const level = getStockLevel(item);
+  const tone = STOCK_TONES[level];
   const available = formatNumber(item.stockAvailable);
   const total = formatNumber(item.stockTotal);
   const subtitle = [item.code, item.location].filter(Boolean).join(' · ');
@@ -23,12 +31,16 @@ export function ItemRow({ item }: { item: Item }) {
       title={item.name}
       subtitle={subtitle}
       aria-label={`${item.name}, ${subtitle}, ${t('warehouse.stockSummary', { available, total })}`}
+      hasChevron={!isNarrow}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
       trailing={
         <View>
-          <Text variant="rowTitle" align="right" isTabular color={STOCK_TONES[getStockLevel(item)]}>
-            {available}
-          </Text>
+          <View style={styles.available}>
+            {level !== 'available' && <TriangleAlert size={14} color={tones[tone].color} />}
+            <Text variant="rowTitle" isTabular color={tone}>
+              {available}
+            </Text>
+          </View>
           <Text variant="caption" align="right" isTabular color="secondary">
             {t('warehouse.ofTotal', { total })}
           </Text>
@@ -37,3 +49,12 @@ export function ItemRow({ item }: { item: Item }) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  available: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.xs,
+  },
+});
