@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useServices } from '@/hooks/useServices';
 import { createStyleHook } from '@/theme/useTheme';
 
@@ -12,7 +13,8 @@ interface CheckboxProps {
   description?: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
-  trailing?: ReactNode;
+  /** Beside the label, or below it in a narrow window. */
+  badge?: ReactNode;
   isDisabled?: boolean;
 }
 
@@ -22,11 +24,12 @@ export function Checkbox({
   description,
   isChecked,
   onChange,
-  trailing,
+  badge,
   isDisabled,
 }: CheckboxProps) {
   const styles = useStyles();
   const { system } = useServices();
+  const isNarrow = useIsNarrowWindow();
 
   function toggleChecked(): void {
     system.playHaptic(isChecked ? 'selection' : 'success');
@@ -47,10 +50,12 @@ export function Checkbox({
           <CheckMark isChecked={isChecked} tone="success" />
         </View>
       }
-      trailing={trailing}
+      trailing={!isNarrow && badge}
       hasChevron={false}
       onPress={isDisabled ? undefined : toggleChecked}
-    />
+    >
+      {isNarrow && badge}
+    </ListRow>
   );
 }
 

@@ -27,7 +27,7 @@ export function TaskRow({ task }: { task: Task }) {
       description={description}
       isChecked={task.done}
       isDisabled={!canToggleTask(task, user, project)}
-      trailing={isPending && <PendingBadge />}
+      badge={isPending && <PendingBadge />}
       onChange={(done) =>
         runWrite(() => queue.save('tasks', applyTaskDone(task, done, user.id, clock.now()), task))
       }
