@@ -13,6 +13,9 @@ const LONG_TEXTS_BY_DEMO_TEXT = {
   'Sam de Vries': 'Maximiliaan-Alexander van Oldenbarneveldt tot Westerflier',
   'Harbour Lights Gala': 'International Harbour Lights Charity Gala and Awards Ceremony',
   'Lighting technician': 'Senior lighting technician and follow spot operator',
+  'Bouwmarkt De Hamer': 'Bouwmaterialengroothandel Van den Heuvel & Zonen Amsterdam-Zuidoost',
+  'Moving head spot 700 W': 'Weatherproof moving head profile spot 700 W with framing shutters',
+  'Box truck 12 t': 'Box truck 12 t with tail lift, sleeper cab and tandem axle trailer',
 };
 
 export async function relaunchApp(page: Page): Promise<void> {
@@ -48,7 +51,21 @@ export async function relaunchDuringFirstLoad(page: Page, link: string): Promise
   await relaunchWithoutCache(page, link);
 }
 
-/** Lengthens the stored names of the default user, their role and their current project. */
+/** Empties the stored results of the queries whose key starts with `queryKey`. */
+export async function relaunchWithEmptyQuery(
+  page: Page,
+  link: string,
+  queryKey: string,
+): Promise<void> {
+  await page.addInitScript((keyPart) => {
+    for (const [key, value] of Object.entries<string>(localStorage)) {
+      if (key.includes(keyPart) && value.startsWith('[')) localStorage.setItem(key, '[]');
+    }
+  }, `/${queryKey}`);
+  await relaunchWithoutServer(page, link);
+}
+
+/** Lengthens the stored names in `LONG_TEXTS_BY_DEMO_TEXT`. */
 export async function relaunchWithLongNames(page: Page, link: string): Promise<void> {
   await page.addInitScript((replacements) => {
     for (const [demoText, longText] of replacements) {

@@ -1,3 +1,5 @@
+import { openLinkOnPage } from '../previewPage';
+import { relaunchWithEmptyQuery, relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const ITEM_LINK = 'showday://warehouse/lx-1002';
@@ -65,5 +67,39 @@ export const scenarios: Scenario[] = [
     user: 'noor',
     link: REPORT_LINK,
     steps: ({ tap, t }) => tap(t('damage.detail.resolve')),
+  },
+  {
+    name: 'camera-failed',
+    link: ITEM_LINK,
+    async steps(context) {
+      await openCamera(context);
+      await context.page.evaluate(() => window.showday.camera.emitError(new Error('Camera busy')));
+    },
+  },
+  {
+    name: 'detail-photo-offline',
+    link: ITEM_LINK,
+    isOffline: true,
+    steps: ({ page }) => openLinkOnPage(page, REPORT_LINK),
+  },
+  {
+    name: 'detail-photo-error',
+    async steps({ page }) {
+      await page.route(/downloadMedia/, (route) =>
+        route.fulfill({ status: 404, json: { error: { status: 'NOT_FOUND' } } }),
+      );
+      await openLinkOnPage(page, REPORT_LINK);
+    },
+  },
+  { name: 'detail-missing', link: 'showday://damage-reports/removed' },
+  {
+    name: 'list-empty',
+    user: 'noor',
+    steps: ({ page }) => relaunchWithEmptyQuery(page, LIST_LINK, 'damageReports'),
+  },
+  {
+    name: 'list-long-names',
+    user: 'noor',
+    steps: ({ page }) => relaunchWithLongNames(page, LIST_LINK),
   },
 ];

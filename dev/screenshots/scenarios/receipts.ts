@@ -1,3 +1,6 @@
+import { plannerQueries } from '@/sync/queries';
+
+import { relaunchWithEmptyQuery, relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
 const LIST = { link: 'showday://receipts' };
@@ -134,4 +137,29 @@ export const scenarios: Scenario[] = [
     steps: ({ tap, t }) => tap(t('receipts.status.processed')),
   },
   { name: 'company-detail', ...COMPANY, steps: ({ tap }) => tap('Elektro Centrum') },
+  {
+    name: 'company-empty',
+    ...COMPANY,
+    steps: ({ page }) =>
+      relaunchWithEmptyQuery(page, COMPANY.link, plannerQueries.submittedReceipts().key),
+  },
+  {
+    name: 'company-long-names',
+    ...COMPANY,
+    steps: ({ page }) => relaunchWithLongNames(page, COMPANY.link),
+  },
+  { name: 'list-long-names', steps: ({ page }) => relaunchWithLongNames(page, LIST.link) },
+  {
+    name: 'list-rejected',
+    ...LIST,
+    async steps(context) {
+      // The receipt is written only after its upload, so the demo data does not change.
+      await context.page.route(/uploadMedia/, (route) =>
+        route.fulfill({ status: 403, json: { error: { status: 'PERMISSION_DENIED' } } }),
+      );
+      await scanReceipt(context);
+      await context.tap(context.t('receipts.form.submit'));
+      await context.page.getByText(context.t('sync.rejectedToast')).waitFor();
+    },
+  },
 ];

@@ -1,5 +1,7 @@
+import { relaunchWithEmptyQuery, relaunchWithLongNames } from '../relaunch';
 import type { Scenario, ScenarioContext } from '../scenario';
 
+const LIST_LINK = 'showday://vehicles';
 const link = 'showday://vehicles/box-truck';
 
 async function submitReading({ tap, fill, t }: ScenarioContext, km: string): Promise<void> {
@@ -9,7 +11,7 @@ async function submitReading({ tap, fill, t }: ScenarioContext, km: string): Pro
 }
 
 export const scenarios: Scenario[] = [
-  { name: 'list', link: 'showday://vehicles' },
+  { name: 'list', link: LIST_LINK },
   { name: 'detail', link },
   { name: 'detail-empty', user: 'noor', link: 'showday://vehicles/crew-bus' },
   { name: 'reading', link, steps: ({ tap, t }) => tap(t('vehicles.reading.title')) },
@@ -37,4 +39,13 @@ export const scenarios: Scenario[] = [
     link,
     steps: ({ tap, t }) => tap(t('vehicles.correction.title')),
   },
+  { name: 'list-offline', link: LIST_LINK, isOffline: true },
+  { name: 'list-empty', steps: ({ page }) => relaunchWithEmptyQuery(page, LIST_LINK, 'vehicles') },
+  {
+    name: 'no-results',
+    link: LIST_LINK,
+    steps: ({ fill, t }) => fill(t('vehicles.search'), 'tank'),
+  },
+  { name: 'detail-missing', link: `${LIST_LINK}/removed` },
+  { name: 'long-names', steps: ({ page }) => relaunchWithLongNames(page, link) },
 ];

@@ -1,3 +1,4 @@
+import { relaunchWithEmptyQuery, relaunchWithLongNames } from '../relaunch';
 import type { Scenario } from '../scenario';
 
 const link = 'showday://warehouse';
@@ -25,5 +26,19 @@ export const scenarios: Scenario[] = [
       fakes.camera.permission = 'denied';
     },
     steps: ({ tap, t }) => tap(t('warehouse.scanner.title')),
+  },
+  {
+    name: 'scanner-failed',
+    link,
+    async steps({ tap, t, page }) {
+      await tap(t('warehouse.scanner.title'));
+      await page.evaluate(() => window.showday.camera.emitError(new Error('Camera busy')));
+    },
+  },
+  { name: 'empty', link, steps: ({ page }) => relaunchWithEmptyQuery(page, link, 'items') },
+  {
+    name: 'item-long-names',
+    link,
+    steps: ({ page }) => relaunchWithLongNames(page, `${link}/lx-1001`),
   },
 ];
