@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { IconSquare } from '@/components/IconSquare';
 import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
+import { Section } from '@/components/Section';
 import type { Shift } from '@/domain/schemas/shift';
 import { formatCallTimesOfUser } from '@/domain/shifts/callsheets';
 import { getToneForId } from '@/theme/getToneForId';
@@ -31,23 +32,25 @@ export function ShiftLinksCard({ shift, isOwn }: { shift: Shift; isOwn: boolean 
   }
 
   return (
-    <RowCard>
-      <ListRow
-        title={t('planning.callsheet.title')}
-        subtitle={describeCallsheet()}
-        leading={<IconSquare icon={ClipboardList} tone={callsheet ? 'primary' : 'neutral'} />}
-        onPress={
-          callsheet
-            ? () => navigation.navigate('Callsheet', { callsheetId: callsheet.id })
-            : undefined
-        }
-      />
-      <ListRow
-        title={t('planning.shift.projectDetails')}
-        subtitle={t('planning.shift.projectContents')}
-        leading={<IconSquare icon={ProjectIcon} tone={getToneForId(shift.projectId)} />}
-        onPress={() => navigation.navigate('ProjectDetail', { projectId: shift.projectId })}
-      />
-    </RowCard>
+    <Section title={t('common.project')}>
+      <RowCard>
+        <ListRow
+          title={t('planning.callsheet.title')}
+          subtitle={describeCallsheet()}
+          leading={<IconSquare icon={ClipboardList} tone={callsheet ? 'primary' : 'neutral'} />}
+          onPress={
+            callsheet
+              ? () => navigation.navigate('Callsheet', { callsheetId: callsheet.id })
+              : undefined
+          }
+        />
+        <ListRow
+          title={t('planning.shift.projectDetails')}
+          subtitle={t('planning.shift.projectContents')}
+          leading={<IconSquare icon={ProjectIcon} tone={getToneForId(shift.projectId)} />}
+          onPress={() => navigation.navigate('ProjectDetail', { projectId: shift.projectId })}
+        />
+      </RowCard>
+    </Section>
   );
 }
