@@ -16,30 +16,38 @@ export interface Rejection {
   serverDocument: WritableDocument | null;
 }
 
-/** Returns null when the server has the mutation, from this attempt or from an earlier one. */
-export async function commitMutation(
+/**
+ * Commits one result of `createBatches`. The SDK sends one commit at a time, so a shared transaction
+ * is faster than concurrent ones. Returns null for each mutation that the server has, from this
+ * attempt or from an earlier one.
+ */
+export async function commitBatch(
   { firestore, functions }: FirebaseClients,
-  mutation: Mutation,
-): Promise<Rejection | null> {
+  batch: Mutation[],
+): Promise<(Rejection | null)[]> {
+  const [first] = batch;
   // The company owns a task, so only the server writes it.
-  if (mutation.collection === 'tasks' && mutation.document !== null) {
-    const { id, done, recentMutationIds } = mutation.document;
+  if (first?.collection === 'tasks' && first.document !== null) {
+    const { id, done, recentMutationIds } = first.document;
     await callFunction(functions, 'setTaskDone', {
       taskId: id,
       done,
       mutationIds: recentMutationIds,
     });
-    return null;
+    return [null];
   }
   const deadline = performance.now() + REQUEST_TIMEOUT_MS;
   return runSingleTransaction(firestore, async (transaction) => {
-    const rejection = await writeOwnDocument(firestore, transaction, mutation);
+    const rejections = await Promise.all(
+      batch.map((mutation) => writeOwnDocument(firestore, transaction, mutation)),
+    );
     // A commit after the timeout could create a request that the user has since withdrawn. For any
     // other document it is harmless, and lets the write through on a very slow connection.
-    if (mutation.collection === 'leaveRequests' && performance.now() > deadline) {
-      throw new Error(`Reading ${mutation.documentId} took over ${REQUEST_TIMEOUT_MS} ms`);
+    const leave = batch.find(({ collection }) => collection === 'leaveRequests');
+    if (leave !== undefined && performance.now() > deadline) {
+      throw new Error(`Reading ${leave.documentId} took over ${REQUEST_TIMEOUT_MS} ms`);
     }
-    return rejection;
+    return rejections;
   });
 }
 

@@ -1,3 +1,5 @@
+import { compact, zipWith } from 'es-toolkit/array';
+
 import {
   getMediaKey,
   isUserChange,
@@ -6,11 +8,24 @@ import {
 } from '@/domain/sync/mutation';
 import { isPermanentError, isPermissionError } from '@/repositories/errorCodes';
 import { getCachedMediaPath, getPendingMediaPath } from '@/repositories/mediaStore';
-import { commitMutation, type Rejection } from '@/repositories/mutationCommit';
+import { commitBatch, type Rejection } from '@/repositories/mutationCommit';
 import type { AppServices } from '@/services/appServices';
 
-/** Returns the mutation's final state. Rejects when a later attempt may still succeed. */
-export type MutationSender = (mutation: Mutation) => Promise<MutationState>;
+interface Outcome {
+  mutation: Mutation;
+  state: MutationState;
+}
+
+/** Returns each mutation's final state. Rejects when a later attempt may still succeed. */
+export type MutationSender = (batch: Mutation[]) => Promise<Outcome[]>;
+
+function createOutcome(mutation: Mutation, rejection: Rejection | null): Outcome {
+  // A read mark that another device has already set needs no attention.
+  if (rejection === null || !isUserChange(mutation)) {
+    return { mutation, state: { status: 'sent', sentAt: performance.now() } };
+  }
+  return { mutation, state: { status: 'rejected', ...rejection } as MutationState };
+}
 
 export function createMutationSender(
   services: AppServices,
@@ -33,38 +48,32 @@ export function createMutationSender(
     await files.move(path, getCachedMediaPath(key));
   }
 
-  async function sendOnce(mutation: Mutation): Promise<Rejection | null> {
-    const mediaKey = getMediaKey(mutation);
-    if (mediaKey !== null) await uploadPendingFile(mediaKey);
+  async function sendOnce(batch: Mutation[]): Promise<(Rejection | null)[]> {
+    for (const mediaKey of compact(batch.map(getMediaKey))) await uploadPendingFile(mediaKey);
     assertSameUser();
-    return commitMutation(firebase, mutation);
+    return commitBatch(firebase, batch);
   }
 
-  /** An old token or a deactivated account is also refused, and then the mutation must stay. */
-  async function sendWithCurrentToken(mutation: Mutation): Promise<Rejection | null> {
+  /** An old token or a deactivated account is also refused, and then the mutations must stay. */
+  async function sendWithCurrentToken(batch: Mutation[]): Promise<(Rejection | null)[]> {
     try {
-      return await sendOnce(mutation);
+      return await sendOnce(batch);
     } catch (error) {
       if (!isPermissionError(error)) throw error;
       assertSameUser();
       if (!(await verifyAccess()))
         throw new Error(`User ${userId} has no access`, { cause: error });
-      return sendOnce(mutation);
+      return sendOnce(batch);
     }
   }
 
-  function toRefusal(error: unknown): Rejection {
-    if (!isPermanentError(error)) throw error;
-    services.reportError(error);
-    return { reason: 'refused', serverDocument: null };
-  }
-
-  return async (mutation) => {
-    const rejection = await sendWithCurrentToken(mutation).catch(toRefusal);
-    // A read mark that another device has already set needs no attention.
-    if (rejection === null || !isUserChange(mutation)) {
-      return { status: 'sent', sentAt: performance.now() };
-    }
-    return { status: 'rejected', ...rejection } as MutationState;
+  return async (batch) => {
+    const rejections = await sendWithCurrentToken(batch).catch((error: unknown): Rejection[] => {
+      // The error does not say which mutation of a larger batch was refused.
+      if (!isPermanentError(error) || batch.length > 1) throw error;
+      services.reportError(error);
+      return [{ reason: 'refused', serverDocument: null }];
+    });
+    return zipWith(batch, rejections, createOutcome);
   };
 }

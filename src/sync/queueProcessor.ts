@@ -1,13 +1,15 @@
+import { partition } from 'es-toolkit/array';
+
 import { calculateRetryDelayMs } from '@/domain/sync/backoff';
 import { getMediaKey, type Mutation } from '@/domain/sync/mutation';
-import { selectSendableMutations } from '@/domain/sync/mutationOrder';
+import { createBatches, selectSendableMutations } from '@/domain/sync/mutationOrder';
 
 import type { MutationSender } from './mutationSender';
 import type { WriteQueue } from './writeQueue';
 
 /** Uploads have a limit of their own, so that slow ones never hold up a clock-out. */
 const MAX_CONCURRENT_UPLOADS = 2;
-const MAX_CONCURRENT_WRITES = 10;
+const MAX_CONCURRENT_WRITE_BATCHES = 5;
 
 export interface QueueProcessor {
   /** Sends pending mutations from now on, starting with those that wait for a retry. */
@@ -20,48 +22,56 @@ export interface QueueProcessor {
 
 export interface QueueProcessorEvents {
   onSettled(): void;
-  onFailure(error: unknown, mutation: Mutation): void;
+  onFailure(error: unknown, batch: Mutation[]): void;
 }
 
 export function createQueueProcessor(
   queue: Pick<WriteQueue, 'store' | 'recordOutcome'>,
-  sendMutation: MutationSender,
+  sendBatch: MutationSender,
   events: QueueProcessorEvents,
 ): QueueProcessor {
-  const uploadIdsInFlight = new Set<string>();
-  const writeIdsInFlight = new Set<string>();
+  const uploadBatchesInFlight = new Set<Mutation[]>();
+  const writeBatchesInFlight = new Set<Mutation[]>();
   const failureCountById = new Map<string, number>();
   const retryTimerById = new Map<string, ReturnType<typeof setTimeout>>();
   let status: 'running' | 'paused' | 'stopped' = 'paused';
 
   function sendReadyMutations(): void {
     if (status !== 'running') return;
-    for (const mutation of selectSendableMutations(queue.store.getState().mutations)) {
-      const [idsInFlight, limit] =
-        getMediaKey(mutation) === null
-          ? [writeIdsInFlight, MAX_CONCURRENT_WRITES]
-          : [uploadIdsInFlight, MAX_CONCURRENT_UPLOADS];
-      const isWaiting = idsInFlight.has(mutation.id) || retryTimerById.has(mutation.id);
-      if (isWaiting || idsInFlight.size >= limit) continue;
-      idsInFlight.add(mutation.id);
-      void attemptMutation(mutation).then(() => {
-        idsInFlight.delete(mutation.id);
+    const [writes, uploads] = partition(
+      selectSendableMutations(queue.store.getState().mutations),
+      (mutation) => getMediaKey(mutation) === null,
+    );
+    startBatches(writes, writeBatchesInFlight, MAX_CONCURRENT_WRITE_BATCHES);
+    startBatches(uploads, uploadBatchesInFlight, MAX_CONCURRENT_UPLOADS);
+  }
+
+  function startBatches(mutations: Mutation[], inFlight: Set<Mutation[]>, limit: number): void {
+    const idsInFlight = new Set([...inFlight].flat().map(({ id }) => id));
+    const ready = mutations.filter(({ id }) => !idsInFlight.has(id) && !retryTimerById.has(id));
+    const batches = createBatches(ready, ({ id }) => failureCountById.has(id));
+    for (const batch of batches.slice(0, limit - inFlight.size)) {
+      inFlight.add(batch);
+      void attemptBatch(batch).then(() => {
+        inFlight.delete(batch);
         sendReadyMutations();
       });
     }
   }
 
-  async function attemptMutation(mutation: Mutation): Promise<void> {
+  async function attemptBatch(batch: Mutation[]): Promise<void> {
     try {
-      const state = await sendMutation(mutation);
-      if (status === 'stopped') return;
-      failureCountById.delete(mutation.id);
-      await queue.recordOutcome(mutation, state);
+      const outcomes = await sendBatch(batch);
+      for (const { mutation, state } of outcomes) {
+        if (status === 'stopped') return;
+        failureCountById.delete(mutation.id);
+        await queue.recordOutcome(mutation, state);
+      }
       events.onSettled();
     } catch (error) {
       if (status === 'stopped') return;
-      scheduleRetry(mutation.id);
-      events.onFailure(error, mutation);
+      for (const { id } of batch) scheduleRetry(id);
+      events.onFailure(error, batch);
     }
   }
 

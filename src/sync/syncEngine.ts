@@ -52,8 +52,8 @@ export function startSyncEngine(services: AppServices, parts: SyncEngineParts): 
       removeScreenResults(services.clock.now() - MAX_UNUSED_RESULT_AGE_MS);
     },
   });
-  const sendMutation = createMutationSender(services, savedSession.user.id, account.verifyAccess);
-  const processor = createQueueProcessor(queue, sendMutation, {
+  const sendBatch = createMutationSender(services, savedSession.user.id, account.verifyAccess);
+  const processor = createQueueProcessor(queue, sendBatch, {
     onSettled() {
       removeReflectedMutations();
       if (store.getState().isServerReachable) return;
@@ -61,10 +61,11 @@ export function startSyncEngine(services: AppServices, parts: SyncEngineParts): 
       store.setState({ isServerReachable: true });
       void subscriptions.reconnect();
     },
-    onFailure(error, mutation) {
+    onFailure(error, batch) {
       reportUnexpectedError(error);
       // The listeners do not notice a connection that has stopped answering.
-      const isStalled = getErrorCode(error) === 'timeout' && getMediaKey(mutation) === null;
+      const isUpload = batch.some((mutation) => getMediaKey(mutation) !== null);
+      const isStalled = getErrorCode(error) === 'timeout' && !isUpload;
       if (isStalled && store.getState().isServerReachable) void subscriptions.reconnect();
     },
   });

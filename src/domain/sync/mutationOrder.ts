@@ -1,12 +1,21 @@
+import { chunk, partition } from 'es-toolkit/array';
+
 import { isTimerRunning } from '../schemas/timeEntry';
-import type { Mutation } from './mutation';
+import { getMediaKey, type Mutation } from './mutation';
+
+/** The rules read up to 2 documents for each write, and Firestore allows 20 for one commit. */
+const MAX_BATCH_SIZE = 10;
+
+function isTimerChange(mutation: Mutation): boolean {
+  return (
+    mutation.collection === 'timeEntries' &&
+    [...mutation.expectedVersions, mutation.document].some(isTimerRunning)
+  );
+}
 
 function getOrderingKey(mutation: Mutation): string {
   if (mutation.collection === 'odometerLogs') return `vehicles/${mutation.document?.vehicleId}`;
-  const isTimerChange =
-    mutation.collection === 'timeEntries' &&
-    [...mutation.expectedVersions, mutation.document].some(isTimerRunning);
-  return isTimerChange ? 'timer' : `${mutation.collection}/${mutation.documentId}`;
+  return isTimerChange(mutation) ? 'timer' : `${mutation.collection}/${mutation.documentId}`;
 }
 
 /** Returns the first pending mutation of each ordering key. `mutations` is ordered by sequence. */
@@ -18,4 +27,26 @@ export function selectSendableMutations(mutations: readonly Mutation[]): Mutatio
     if (!firstByOrderingKey.has(orderingKey)) firstByOrderingKey.set(orderingKey, mutation);
   }
   return [...firstByOrderingKey.values()];
+}
+
+/** A task is a function call, a file is uploaded first, and a timer change makes further reads. */
+function isBatchable(mutation: Mutation): boolean {
+  return (
+    mutation.collection !== 'tasks' && getMediaKey(mutation) === null && !isTimerChange(mutation)
+  );
+}
+
+/**
+ * Groups sendable mutations into transactions. One refused write fails its whole transaction, so a
+ * mutation for which `hasFailed` returns true gets a batch of its own.
+ */
+export function createBatches(
+  mutations: readonly Mutation[],
+  hasFailed: (mutation: Mutation) => boolean,
+): Mutation[][] {
+  const [batchable, unbatchable] = partition(
+    mutations,
+    (mutation) => isBatchable(mutation) && !hasFailed(mutation),
+  );
+  return [...chunk(unbatchable, 1), ...chunk(batchable, MAX_BATCH_SIZE)];
 }

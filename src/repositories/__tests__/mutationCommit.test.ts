@@ -2,7 +2,7 @@ import { delay } from 'es-toolkit/promise';
 
 import { createLeaveRequest, createTimeEntry } from '../../../tests/support/builders';
 import { REQUEST_TIMEOUT_MS } from '../callables';
-import { commitMutation } from '../mutationCommit';
+import { commitBatch } from '../mutationCommit';
 
 // The SDK commits when the update function resolves.
 jest.mock('firebase/firestore', () => ({
@@ -17,7 +17,7 @@ async function createAfterSlowRead(collection, document, readDurationMs) {
   const firestore = { transaction: { get, set: jest.fn() }, commit: jest.fn() };
   const mutation = { collection, documentId: document.id, document, expectedVersions: [null] };
   await Promise.allSettled([
-    commitMutation({ firestore }, mutation),
+    commitBatch({ firestore }, [mutation]),
     jest.advanceTimersByTimeAsync(readDurationMs),
   ]);
   return firestore.commit;

@@ -1,11 +1,17 @@
 import { createQueueStore, putMutation } from '@/store/queueStore';
 
-import { createOdometerLog, createReceipt, createTimeEntry } from '../../../tests/support/builders';
+import {
+  createOdometerLog,
+  createReceipt,
+  createTask,
+  createTimeEntry,
+} from '../../../tests/support/builders';
 import { createQueueProcessor } from '../queueProcessor';
 
-const SENT = { status: 'sent', sentAt: 0 };
+const sendSuccessfully = async (batch) =>
+  batch.map((mutation) => ({ mutation, state: { status: 'sent', sentAt: 0 } }));
 
-function startProcessor(documentsByCollection, sendMutation) {
+function startProcessor(documentsByCollection, sendBatch) {
   const mutations = Object.entries(documentsByCollection)
     .flatMap(([collection, documents]) => documents.map((document) => ({ collection, document })))
     .map(({ collection, document }, sequence) => ({
@@ -22,36 +28,67 @@ function startProcessor(documentsByCollection, sendMutation) {
     putMutation(store, { ...mutation, state }),
   );
   const events = { onSettled: jest.fn(), onFailure: jest.fn() };
-  const processor = createQueueProcessor({ store, recordOutcome }, sendMutation, events);
+  const processor = createQueueProcessor({ store, recordOutcome }, sendBatch, events);
   processor.resume();
   return { processor, recordOutcome };
 }
 
 const createStalledSender = () => jest.fn(() => new Promise(() => undefined));
-const listSentIds = (sendMutation) => sendMutation.mock.calls.map(([mutation]) => mutation.id);
+const listSentIds = (sendBatch) => sendBatch.mock.calls.flat(2).map(({ id }) => id);
+const listBatchSizes = (sendBatch) => sendBatch.mock.calls.map(([batch]) => batch.length);
+const createEntries = (count) => Array.from({ length: count }, () => createTimeEntry());
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 it('sends a time entry while many uploads are stalled', () => {
   const entry = createTimeEntry();
-  const sendMutation = createStalledSender();
+  const sendBatch = createStalledSender();
 
   startProcessor(
     { receipts: Array.from({ length: 20 }, () => createReceipt()), timeEntries: [entry] },
-    sendMutation,
+    sendBatch,
   );
 
-  expect(listSentIds(sendMutation)).toContain(entry.id);
+  expect(listSentIds(sendBatch)).toContain(entry.id);
 });
 
 it('sends one reading of each vehicle at a time', () => {
   const odometerLogs = ['van', 'van', 'truck'].map((vehicleId) => createOdometerLog({ vehicleId }));
-  const sendMutation = createStalledSender();
+  const sendBatch = createStalledSender();
 
-  startProcessor({ odometerLogs }, sendMutation);
+  startProcessor({ odometerLogs }, sendBatch);
 
-  expect(listSentIds(sendMutation)).toEqual([odometerLogs[0].id, odometerLogs[2].id]);
+  expect(listSentIds(sendBatch)).toEqual([odometerLogs[0].id, odometerLogs[2].id]);
+});
+
+it('sends independent writes in batches of 10', () => {
+  const sendBatch = createStalledSender();
+
+  startProcessor({ timeEntries: createEntries(25) }, sendBatch);
+
+  expect(listBatchSizes(sendBatch)).toEqual([10, 10, 5]);
+});
+
+it.each([
+  ['task', { tasks: [createTask()] }],
+  ['upload', { receipts: [createReceipt()] }],
+  ['timer change', { timeEntries: [createTimeEntry({ running: true, end: null })] }],
+])('sends each %s in a batch of its own', (_kind, documentsByCollection) => {
+  const sendBatch = createStalledSender();
+
+  startProcessor({ odometerLogs: [createOdometerLog()], ...documentsByCollection }, sendBatch);
+
+  expect(listBatchSizes(sendBatch)).toEqual([1, 1]);
+});
+
+it('retries each mutation of a failed batch alone', async () => {
+  const sendBatch = jest.fn(sendSuccessfully).mockRejectedValueOnce(new Error('permission-denied'));
+
+  startProcessor({ timeEntries: createEntries(3) }, sendBatch);
+  await jest.advanceTimersByTimeAsync(1_000);
+
+  expect(listBatchSizes(sendBatch)).toEqual([3, 1, 1, 1]);
 });
 
 it('doubles the retry delay after each failure', async () => {
@@ -69,22 +106,22 @@ it('doubles the retry delay after each failure', async () => {
 });
 
 it('retries at once when it is resumed', async () => {
-  const sendMutation = jest
+  const sendBatch = jest
     .fn()
     .mockRejectedValueOnce(new Error('unavailable'))
-    .mockResolvedValue(SENT);
-  const { processor } = startProcessor({ timeEntries: [createTimeEntry()] }, sendMutation);
+    .mockImplementation(sendSuccessfully);
+  const { processor } = startProcessor({ timeEntries: [createTimeEntry()] }, sendBatch);
   await jest.advanceTimersByTimeAsync(0);
 
   processor.resume();
 
-  expect(sendMutation).toHaveBeenCalledTimes(2);
+  expect(sendBatch).toHaveBeenCalledTimes(2);
 });
 
 it('ignores the outcome of an attempt that ends after it has stopped', async () => {
   const { processor, recordOutcome } = startProcessor(
     { timeEntries: [createTimeEntry()] },
-    async () => SENT,
+    sendSuccessfully,
   );
 
   processor.stop();

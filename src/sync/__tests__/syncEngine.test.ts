@@ -11,7 +11,9 @@ jest.mock('@/repositories/account', () => ({
     return () => undefined;
   },
 }));
-jest.mock('@/repositories/mutationCommit', () => ({ commitMutation: async () => null }));
+jest.mock('@/repositories/mutationCommit', () => ({
+  commitBatch: async (_clients, batch) => batch.map(() => null),
+}));
 jest.mock('@/repositories/queryListener', () => ({
   listenToQuery: () => () => undefined,
   resetConnection: jest.fn(async () => undefined),
