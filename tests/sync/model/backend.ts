@@ -38,7 +38,7 @@ function decodeAuth(authorization: string | undefined) {
 }
 
 /** Serves the real callable functions; the Functions emulator serves only its default project. */
-function serveCallables(context: ServerContext, filesByKey: Map<string, Buffer>) {
+async function serveCallables(context: ServerContext, filesByKey: Map<string, Buffer>) {
   const callables = {
     ...createCoreCallables(context),
     ...createMediaFunctions(context, {
@@ -47,16 +47,27 @@ function serveCallables(context: ServerContext, filesByKey: Map<string, Buffer>)
       getUrl: (key) => `memory:${key}`,
     }),
   };
-  return startLoopbackServer(async ({ url, headers, body }) => {
+  const calls: Promise<unknown>[] = [];
+  const server = await startLoopbackServer(async ({ url, headers, body }) => {
     try {
       const request = { auth: decodeAuth(headers.authorization), data: JSON.parse(body).data };
-      const result = await callables[url.split('/').at(-1)].run(request);
-      return createJsonResponse(200, { result: result ?? null });
+      const call = callables[url.split('/').at(-1)].run(request);
+      calls.push(call);
+      return createJsonResponse(200, { result: (await call) ?? null });
     } catch (cause) {
       const error = cause instanceof HttpsError ? cause : new HttpsError('internal', String(cause));
       return createJsonResponse(error.httpErrorCode.status, { error });
     }
   });
+
+  return {
+    port: server.port,
+    async close() {
+      await server.close();
+      // A call continues after its phone has disconnected, and still needs the Firestore client.
+      await Promise.allSettled(calls);
+    },
+  };
 }
 
 /**
