@@ -13,7 +13,7 @@ interface NormalizedItem {
 }
 
 export interface IndexEntry extends NormalizedItem {
-  /** The normalized name, then the normalized code. */
+  /** The normalized code, a line break, and the normalized name. */
   text: string;
 }
 
@@ -63,7 +63,7 @@ function normalizeItem(item: Item): NormalizedItem {
 
 function createEntry({ item, name, code }: NormalizedItem): IndexEntry {
   // join copies the characters; a template would only refer to its parts.
-  return { item, name, code, text: [name, code].join('\n') };
+  return { item, name, code, text: [code, name].join('\n') };
 }
 
 // localeCompare calls into the platform's collator for each pair, which is slow on Hermes.

@@ -19,10 +19,11 @@ export function searchItems(index: ItemIndex, query: string): Item[] {
   const exactMatches: Item[] = [];
   const prefixMatches: Item[] = [];
   const otherMatches: Item[] = [];
-  for (const { item, code } of matches) {
-    if (code === queryCode) exactMatches.push(item);
-    else if (code.startsWith(queryCode)) prefixMatches.push(item);
-    else otherMatches.push(item);
+  // `text` is next to its entry in memory and `code` is not, so `text` decides for most entries.
+  for (const { item, code, text } of matches) {
+    if (!text.startsWith(queryCode)) otherMatches.push(item);
+    else if (code === queryCode) exactMatches.push(item);
+    else prefixMatches.push(item);
   }
   return exactMatches.concat(prefixMatches, otherMatches);
 }
