@@ -1,13 +1,5 @@
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useMemo,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { memo, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
@@ -17,17 +9,13 @@ import { Divider } from './Divider';
 import { ListCell } from './ListCell';
 import { SectionHeader } from './SectionHeader';
 import { useBottomInset } from './useBottomInset';
+import {
+  useCardListCells,
+  type CardListSection,
+  type Cell,
+  type RowPosition,
+} from './useCardListCells';
 import { useRefreshControl } from './useRefreshControl';
-
-export interface CardListSection<Item> {
-  key: string;
-  title?: string;
-  detail?: string;
-  leading?: ReactNode;
-  /** Replaces the three above. It renders only on screen, so a long list formats few titles. */
-  heading?: ReactElement;
-  items: readonly Item[];
-}
 
 interface CardListProps<Item> {
   /** Each section is one card. A section without items is omitted. */
@@ -43,15 +31,6 @@ interface CardListProps<Item> {
   scrollResetKey?: string;
 }
 
-interface RowPosition {
-  isFirst: boolean;
-  isLast: boolean;
-}
-
-type Cell<Item> =
-  | { type: 'header'; key: string; heading: ReactElement }
-  | ({ type: 'row'; key: string; item: Item } & RowPosition);
-
 /** A virtualized list whose rows form rounded cards. Item ids must be unique within a section. */
 export function CardList<Item extends { id: string }>({
   sections,
@@ -66,7 +45,7 @@ export function CardList<Item extends { id: string }>({
   const styles = useStyles();
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(onRefresh);
-  const cells = useMemo(() => sections.flatMap(listCells), [sections]);
+  const cells = useCardListCells(sections);
   const listRef = useRef<FlashListRef<Cell<Item>>>(null);
 
   useEffect(() => {
@@ -76,7 +55,11 @@ export function CardList<Item extends { id: string }>({
   const renderCell = useCallback(
     ({ item: cell }: ListRenderItemInfo<Cell<Item>>): ReactElement =>
       cell.type === 'header' ? (
-        <View style={styles.sectionHeader}>{cell.heading}</View>
+        <View style={styles.sectionHeader}>
+          {cell.heading ?? (
+            <SectionHeader title={cell.title ?? ''} detail={cell.detail} leading={cell.leading} />
+          )}
+        </View>
       ) : (
         <MemoizedRow
           item={cell.item}
@@ -111,27 +94,6 @@ export function CardList<Item extends { id: string }>({
       }}
     />
   );
-}
-
-function listCells<Item extends { id: string }>({
-  key,
-  title,
-  detail,
-  leading,
-  heading = title === undefined ? undefined : (
-    <SectionHeader title={title} detail={detail} leading={leading} />
-  ),
-  items,
-}: CardListSection<Item>): Cell<Item>[] {
-  const rows = items.map<Cell<Item>>((item, index) => ({
-    type: 'row',
-    key: `row/${key}/${item.id}`,
-    item,
-    isFirst: index === 0,
-    isLast: index === items.length - 1,
-  }));
-  if (heading === undefined || rows.length === 0) return rows;
-  return [{ type: 'header', key: `header/${key}`, heading }, ...rows];
 }
 
 function getCellKey(cell: Cell<unknown>): string {

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { CardList, type CardListSection } from '@/components/CardList';
+import { CardList } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import { EmptyState } from '@/components/EmptyState';
 import { FilterChip } from '@/components/FilterChip';
 import { IconButton } from '@/components/IconButton';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { CardListSection } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import type { Shift } from '@/domain/schemas/shift';
 import { groupShiftsByDay } from '@/domain/shifts/upcomingShifts';
 

@@ -2,7 +2,7 @@ import { uniqBy } from 'es-toolkit/array';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardListSection } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import { isInCrew } from '@/domain/projects/projectCrew';
 import { groupProjectsByStatus } from '@/domain/projects/projectGroups';
 import type { Project } from '@/domain/schemas/project';

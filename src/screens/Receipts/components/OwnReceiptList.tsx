@@ -5,7 +5,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { CardList, type CardListSection } from '@/components/CardList';
+import { CardList } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import { EmptyState } from '@/components/EmptyState';
 import { PendingChangesBanner } from '@/components/PendingChangesBanner';
 import { QueryState } from '@/components/QueryState';

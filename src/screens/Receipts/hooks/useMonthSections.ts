@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { CardListSection } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import { groupReceiptsByMonth, sumTotalCents } from '@/domain/receipts/receiptLists';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useFormatters } from '@/i18n/useFormatters';

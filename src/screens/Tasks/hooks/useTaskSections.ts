@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { CardListSection } from '@/components/CardList';
+import type { CardListSection } from '@/components/useCardListCells';
 import type { Project } from '@/domain/schemas/project';
 import { isTaskOfUser, type Task } from '@/domain/schemas/task';
 import { groupTasksByProject } from '@/domain/tasks/taskGroups';
