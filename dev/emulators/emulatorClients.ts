@@ -1,5 +1,6 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
 import { connectFirestoreEmulator } from 'firebase/firestore';
+import { connectFirestoreEmulator as connectFirestoreLiteEmulator } from 'firebase/firestore/lite';
 import { connectFunctionsEmulator } from 'firebase/functions';
 
 import { DEFAULT_FUNCTIONS_REGION } from '@/domain/api/callables';
@@ -33,6 +34,7 @@ export function createEmulatorClients({
   const authUrl = `http://${host}:${ports.auth}`;
   connectAuthEmulator(clients.auth, authUrl, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
+  connectFirestoreLiteEmulator(clients.firestoreLite, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
   return {
     ...clients,

@@ -70,9 +70,12 @@ export function requestPasswordReset(
   return withTimeout(() => sendPasswordResetEmail(auth, email.trim()), REQUEST_TIMEOUT_MS);
 }
 
-export function fetchUser({ firestore }: FirebaseClients, userId: string): Promise<User | null> {
-  return runSingleTransaction(firestore, (transaction) =>
-    readDocument(firestore, transaction, 'users', userId),
+export function fetchUser(
+  { firestoreLite }: FirebaseClients,
+  userId: string,
+): Promise<User | null> {
+  return runSingleTransaction(firestoreLite, (transaction) =>
+    readDocument(firestoreLite, transaction, 'users', userId),
   );
 }
 

@@ -15,10 +15,11 @@ const PERMANENT_ERROR_CODES = new Set([
   'functions/failed-precondition',
 ]);
 
-/** A callable reports a failed request as `internal`. */
+/** Firestore Lite reports a failed request as `unknown`, and a callable as `internal`. */
 const NETWORK_ERROR_CODES = new Set([
   'timeout',
   'unavailable',
+  'unknown',
   'auth/network-request-failed',
   'auth/timeout',
   'functions/deadline-exceeded',

@@ -1,6 +1,7 @@
 import { initializeApp, type FirebaseOptions } from 'firebase/app';
 import { initializeAuth, type Persistence } from 'firebase/auth';
 import { initializeFirestore } from 'firebase/firestore';
+import { getFirestore as getFirestoreLite } from 'firebase/firestore/lite';
 import { getFunctions } from 'firebase/functions';
 
 import type { FirebaseClients } from '@/services/appServices';
@@ -20,6 +21,7 @@ export function createFirebaseClients(options: FirebaseClientOptions): FirebaseC
   return {
     auth: initializeAuth(app, { persistence: options.authPersistence }),
     firestore: initializeFirestore(app, { experimentalForceLongPolling: options.forceLongPolling }),
+    firestoreLite: getFirestoreLite(app),
     functions: getFunctions(app, options.functionsRegion),
     tokenEndpointUrl: `https://securetoken.googleapis.com/v1/token?key=${options.firebaseOptions.apiKey}`,
   };

@@ -1,6 +1,6 @@
 import { pickBy } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
-import { doc, serverTimestamp, type Firestore, type Transaction } from 'firebase/firestore';
+import { doc, serverTimestamp, type Firestore, type Transaction } from 'firebase/firestore/lite';
 
 import { decodeFields, encodeFields, parseDocument, type Fields } from '@/domain/collections';
 import { isTimerRunning, type TimeEntry } from '@/domain/schemas/timeEntry';
@@ -17,12 +17,11 @@ export interface Rejection {
 }
 
 /**
- * Commits one result of `createBatches`. The SDK sends one commit at a time, so a shared transaction
- * is faster than concurrent ones. Returns null for each mutation that the server has, from this
- * attempt or from an earlier one.
+ * Commits one result of `createBatches`. Returns null for each mutation that the server has, from
+ * this attempt or from an earlier one.
  */
 export async function commitBatch(
-  { firestore, functions }: FirebaseClients,
+  { firestoreLite: firestore, functions }: FirebaseClients,
   batch: Mutation[],
 ): Promise<(Rejection | null)[]> {
   const [first] = batch;

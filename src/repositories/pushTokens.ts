@@ -1,5 +1,5 @@
 import { takeRight, without } from 'es-toolkit/array';
-import { arrayRemove, doc } from 'firebase/firestore';
+import { arrayRemove, doc } from 'firebase/firestore/lite';
 import { z } from 'zod';
 
 import { localeSchema } from '@/domain/schemas/user';
@@ -30,7 +30,7 @@ export async function publishToken(
   userId: string,
   { token, locale }: PublishedToken,
 ): Promise<void> {
-  const { firestore } = services.firebase;
+  const firestore = services.firebase.firestoreLite;
   const previous = await loadPublishedToken(services, userId);
   await runSingleTransaction(firestore, async (transaction) => {
     const user = await readDocument(firestore, transaction, 'users', userId);
@@ -43,7 +43,7 @@ export async function publishToken(
 
 /** Removes this phone's token from the user's document. */
 export async function withdrawToken(services: AppServices, userId: string): Promise<void> {
-  const { firestore } = services.firebase;
+  const firestore = services.firebase.firestoreLite;
   const published = await loadPublishedToken(services, userId);
   if (published === null) return;
   await runSingleTransaction(firestore, async (transaction) => {

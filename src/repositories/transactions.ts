@@ -1,14 +1,11 @@
 import { withTimeout } from 'es-toolkit/promise';
-import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore';
+import { doc, runTransaction, type Firestore, type Transaction } from 'firebase/firestore/lite';
 
 import { parseDocument, type CollectionName, type DocumentOf } from '@/domain/collections';
 
 import { REQUEST_TIMEOUT_MS } from './callables';
 
-/**
- * Makes one attempt. Unlike `setDoc` and `getDoc`, a transaction bypasses the SDK's in-memory queue
- * and cache, so it either reaches the server now or fails. After a timeout the outcome is unknown.
- */
+/** Makes one attempt, because the caller decides when to retry. After a timeout the outcome is unknown. */
 export function runSingleTransaction<Result>(
   firestore: Firestore,
   update: (transaction: Transaction) => Promise<Result>,

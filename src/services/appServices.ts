@@ -1,5 +1,6 @@
 import type { Auth } from 'firebase/auth';
 import type { Firestore } from 'firebase/firestore';
+import type { Firestore as FirestoreLite } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 
 import type { CameraService, DocumentService, FileStore, MediaStore } from './mediaServices';
@@ -16,7 +17,13 @@ import type {
 
 export interface FirebaseClients {
   auth: Auth;
+  /** For listeners only. */
   firestore: Firestore;
+  /**
+   * For transactions. The full SDK awaits each commit on its one task queue and has no timeout, so
+   * a commit without an answer would stop every later write and every listener.
+   */
+  firestoreLite: FirestoreLite;
   functions: Functions;
   /** Auth's REST endpoint that exchanges a refresh token, including the API key. */
   tokenEndpointUrl: string;

@@ -2,6 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { deleteApp } from 'firebase/app';
 import { signInWithEmailAndPassword } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
+import { setLogLevel as setLiteLogLevel } from 'firebase/firestore/lite';
 
 import { createMediaStore } from '@/repositories/mediaStore';
 import type { AppServices } from '@/services/appServices';
@@ -17,6 +18,7 @@ import { startEmulatorProxy, type EmulatorProxy } from './emulatorProxy';
 
 // Firestore logs each failed connection, which is the expected state in an offline test.
 setLogLevel('silent');
+setLiteLogLevel('silent');
 
 /** A phone. Its fakes keep their state across restarts. */
 export interface Device extends FakeServices {

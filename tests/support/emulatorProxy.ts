@@ -22,24 +22,15 @@ export interface EmulatorProxy {
    * place of its response and resolves. The default matches a commit or a call with a mutation id.
    */
   dropNextResponse(requestPattern?: RegExp): Promise<void>;
+  /** Like `dropNextResponse` for a commit, but leaves the connection open, without an answer. */
+  withholdNextResponse(): Promise<void>;
   resetConnections(): void;
   close(): Promise<void>;
 }
 
+const MUTATION_PATTERN = /mutationId/i;
 const LISTEN_POST_PATTERN = /^POST \S*\/Listen\/channel/;
 const LISTEN_RESPONSE_TIMEOUT_MS = 10_000;
-const HTTP2_FRAME_HEADER_BYTES = 9;
-const HTTP2_HEADERS_FRAME = 1;
-
-/** Tells a response from the pings and listener updates that share a gRPC connection. */
-function containsResponseHeaders(data: Buffer): boolean {
-  if (data.toString('latin1', 0, 5) === 'HTTP/') return true;
-  for (let offset = 0; offset + HTTP2_FRAME_HEADER_BYTES <= data.length;) {
-    if (data[offset + 3] === HTTP2_HEADERS_FRAME) return true;
-    offset += HTTP2_FRAME_HEADER_BYTES + data.readUIntBE(offset, 3);
-  }
-  return false;
-}
 
 /** Starts a loopback TCP proxy in front of each of `targetPorts`. */
 export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<EmulatorProxy> {
@@ -50,7 +41,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
   const listenResponses: Promise<unknown>[] = [];
   let mode: ProxyMode = 'pass';
   let latencyMs = 0;
-  let pendingDrop: { requestPattern: RegExp; onDropped(): void } | null = null;
+  let pendingDrop: { requestPattern: RegExp; onDropped(client: Socket): void } | null = null;
 
   function trackSocket(socket: Socket): Socket {
     sockets.add(socket);
@@ -73,7 +64,7 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
 
   function relayConnection(client: Socket, targetPort: number): void {
     const target = trackSocket(connect({ port: targetPort, host: LOOPBACK_HOST, noDelay: true }));
-    let onDropped: (() => void) | null = null;
+    let onDropped: ((client: Socket) => void) | null = null;
     // A listen request has a connection of its own, since the tests turn keep-alive off for fetch.
     let listenRequest = '';
     let listenResponse = '';
@@ -107,15 +98,16 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
       }
       if (onDropped === null) {
         scheduleTransfer(() => client.write(data));
-      } else if (containsResponseHeaders(data)) {
-        client.resetAndDestroy();
-        onDropped();
+      } else {
+        onDropped(client);
       }
     });
     client.on('close', () => {
       if (listenRequest === '') scheduleTransfer(() => target.end());
     });
-    target.on('close', () => scheduleTransfer(() => client.end()));
+    target.on('close', () => {
+      if (onDropped === null) scheduleTransfer(() => client.end());
+    });
   }
 
   async function startServer(targetPort: number): Promise<number> {
@@ -127,6 +119,13 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     servers.push(server);
     await once(server.listen(0, LOOPBACK_HOST), 'listening');
     return (server.address() as AddressInfo).port;
+  }
+
+  /** Resolves with the client's socket when the response, which it never gets, has arrived. */
+  function interceptNextResponse(requestPattern: RegExp): Promise<Socket> {
+    return new Promise((onDropped) => {
+      pendingDrop = { requestPattern, onDropped };
+    });
   }
 
   function resetConnections(): void {
@@ -152,10 +151,12 @@ export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<Em
     setLatency(roundTripMs) {
       latencyMs = roundTripMs;
     },
-    dropNextResponse: (requestPattern = /mutationId/i) =>
-      new Promise((onDropped) => {
-        pendingDrop = { requestPattern, onDropped };
-      }),
+    async dropNextResponse(requestPattern = MUTATION_PATTERN) {
+      (await interceptNextResponse(requestPattern)).resetAndDestroy();
+    },
+    async withholdNextResponse() {
+      await interceptNextResponse(MUTATION_PATTERN);
+    },
     resetConnections,
     async close() {
       resetConnections();

@@ -1,6 +1,7 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { FirebaseError } from 'firebase/app';
-import { doc, getDocFromServer, runTransaction } from 'firebase/firestore';
+import { doc as getListenerReference, getDocFromServer } from 'firebase/firestore';
+import { doc, runTransaction } from 'firebase/firestore/lite';
 
 import { readDocument, seedUser } from '../support/admin';
 import { createDevice } from '../support/device';
@@ -18,7 +19,7 @@ async function createSignedInDevice() {
 }
 
 function commitPushToken({ services }, userId) {
-  const { firestore } = services.firebase;
+  const firestore = services.firebase.firestoreLite;
   return runTransaction(
     firestore,
     async (transaction) =>

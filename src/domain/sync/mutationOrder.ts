@@ -37,8 +37,8 @@ function isBatchable(mutation: Mutation): boolean {
 }
 
 /**
- * Groups sendable mutations into transactions. One refused write fails its whole transaction, so a
- * mutation for which `hasFailed` returns true gets a batch of its own.
+ * Groups sendable mutations into transactions, each of which costs one commit and one snapshot. One
+ * refused write fails its whole transaction, so a mutation that `hasFailed` gets a batch of its own.
  */
 export function createBatches(
   mutations: readonly Mutation[],

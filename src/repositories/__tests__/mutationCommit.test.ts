@@ -5,7 +5,7 @@ import { REQUEST_TIMEOUT_MS } from '../callables';
 import { commitBatch } from '../mutationCommit';
 
 // The SDK commits when the update function resolves.
-jest.mock('firebase/firestore', () => ({
+jest.mock('firebase/firestore/lite', () => ({
   doc: () => ({}),
   serverTimestamp: () => ({}),
   runTransaction: ({ transaction, commit }, update) => update(transaction).then(commit),
@@ -17,7 +17,7 @@ async function createAfterSlowRead(collection, document, readDurationMs) {
   const firestore = { transaction: { get, set: jest.fn() }, commit: jest.fn() };
   const mutation = { collection, documentId: document.id, document, expectedVersions: [null] };
   await Promise.allSettled([
-    commitBatch({ firestore }, [mutation]),
+    commitBatch({ firestoreLite: firestore }, [mutation]),
     jest.advanceTimersByTimeAsync(readDurationMs),
   ]);
   return firestore.commit;

@@ -1,13 +1,10 @@
-const XMLHttpRequest = require('xhr2');
-
 const { getEmulatorEnvironment, TEST_EMULATORS } = require('../../../dev/emulators/emulatorSets');
 const { countCleanups, runCleanups } = require('../cleanup');
 const { clearTimers } = require('./clearTimers');
 
 Object.assign(process.env, getEmulatorEnvironment(TEST_EMULATORS));
 
-// Firestore sends the requests of a transaction with XMLHttpRequest.
-for (const [name, value] of Object.entries({ ...globalThis.nodeGlobals, XMLHttpRequest })) {
+for (const [name, value] of Object.entries(globalThis.nodeGlobals ?? {})) {
   Object.defineProperty(globalThis, name, { value, configurable: true, writable: true });
 }
 
