@@ -5,14 +5,15 @@ import {
   signInWithEmailAndPassword,
   signOut,
 } from 'firebase/auth';
+import { doc, getDoc } from 'firebase/firestore/lite';
 
+import { parseDocument } from '@/domain/collections';
 import type { Locale, User } from '@/domain/schemas/user';
 import type { FirebaseClients } from '@/services/appServices';
 import type { Unsubscribe } from '@/services/systemServices';
 
 import { REQUEST_TIMEOUT_MS } from './callables';
 import { getErrorCode, isNetworkError } from './errorCodes';
-import { readDocument, runSingleTransaction } from './transactions';
 
 export type SignInFailure =
   | 'wrongCredentials'
@@ -70,13 +71,13 @@ export function requestPasswordReset(
   return withTimeout(() => sendPasswordResetEmail(auth, email.trim()), REQUEST_TIMEOUT_MS);
 }
 
-export function fetchUser(
+export async function fetchUser(
   { firestoreLite }: FirebaseClients,
   userId: string,
 ): Promise<User | null> {
-  return runSingleTransaction(firestoreLite, (transaction) =>
-    readDocument(firestoreLite, transaction, 'users', userId),
-  );
+  const reference = doc(firestoreLite, 'users', userId);
+  const snapshot = await withTimeout(() => getDoc(reference), REQUEST_TIMEOUT_MS);
+  return snapshot.exists() ? parseDocument('users', userId, snapshot.data()) : null;
 }
 
 /** Gets a new ID token and returns its role claim. Auth signs a disabled account out here. */

@@ -1,7 +1,15 @@
 import { CACHE_KEY_PREFIX, getQueueKeyPrefix, listKeys } from '@/repositories/storageKeys';
 import { plannerQueries } from '@/sync/queries';
 
-import { changeUserRole, deactivateUser, queryDocuments, seedUser } from '../support/admin';
+import {
+  changeUserRole,
+  deactivateUser,
+  queryDocuments,
+  seedUser,
+  updateDocument,
+} from '../support/admin';
+import { createUniqueId } from '../support/builders';
+import { createDevice } from '../support/device';
 import { signInRuntime, startRuntime } from '../support/runtime';
 import { waitUntil } from '../support/waitUntil';
 import {
@@ -25,6 +33,26 @@ async function signOutWithTwoPendingChanges() {
   device.goOnline();
   return { user, device, runtime };
 }
+
+describe('sign-in', () => {
+  it('succeeds while another phone writes the user’s document', async () => {
+    const user = await seedUser();
+    const device = await createDevice();
+    const runtime = await startRuntime(device);
+    device.network.setLatency(200);
+    let isSignInSettled = false;
+
+    const signIn = signInRuntime(runtime, user).finally(() => (isSignInSettled = true));
+    const writeTokens = async () => {
+      while (!isSignInSettled) {
+        await updateDocument('users', user.id, { pushTokens: [createUniqueId('fcm:token')] });
+      }
+    };
+    const [session] = await Promise.all([signIn, writeTokens()]);
+
+    expect(session.userId).toBe(user.id);
+  });
+});
 
 describe('sign-out', () => {
   it('clears the cache', async () => {

@@ -1,6 +1,6 @@
 import { withTimeout } from 'es-toolkit/promise';
 import { FirebaseError } from 'firebase/app';
-import { doc as getListenerReference, getDocFromServer } from 'firebase/firestore';
+import { doc as getReference, getDocFromServer } from 'firebase/firestore';
 import { doc, runTransaction } from 'firebase/firestore/lite';
 
 import { readDocument, seedUser } from '../support/admin';
@@ -97,7 +97,7 @@ describe('the emulator lock', () => {
 
   it('delays an attach until a commit has finished', async () => {
     const { device } = await startSyncedDevice(await seedUser());
-    const reference = doc(device.services.firebase.firestore, 'vehicles', 'missing');
+    const reference = getReference(device.services.firebase.firestore, 'vehicles', 'missing');
 
     await expectBlockedBy('commit', () => getDocFromServer(reference));
   });
