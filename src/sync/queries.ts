@@ -10,6 +10,7 @@ import {
   toDatetime,
   toLocalDate,
 } from '@/domain/dates';
+import { MAX_NOTIFICATION_AGE_MS } from '@/domain/schemas/notification';
 import type { Filter, Query } from '@/domain/sync/query';
 
 // Every Firestore query of the app. A test checks them against firestore.indexes.json.
@@ -46,7 +47,7 @@ export function createSessionQueries(userId: string, now: number) {
     callsheets: defineQuery('callsheets', 'callsheets', [['date', '>=', addDays(today, -7)]]),
     notifications: defineQuery('notifications', 'notifications', [
       isOwn,
-      ['createdAt', '>=', monthAgo],
+      ['createdAt', '>=', now - MAX_NOTIFICATION_AGE_MS],
     ]),
     profiles: defineQuery('profiles', 'profiles', []),
     tasks: defineQuery('tasks', 'tasks', [['done', '==', false]], [['doneAt', '>=', monthAgo]]),

@@ -1,7 +1,10 @@
 import { difference, uniq } from 'es-toolkit/array';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import type { UserNotification } from '../../../src/domain/schemas/notification';
+import {
+  MAX_NOTIFICATION_AGE_MS,
+  type UserNotification,
+} from '../../../src/domain/schemas/notification';
 import { getDocumentRef } from '../core/documents';
 import type { ServerContext } from '../core/serverContext';
 import { waitForAll } from '../core/waitForAll';
@@ -36,13 +39,14 @@ function storeNotification(
 }
 
 async function hasOtherUnreadNotification(
-  { firestore }: ServerContext,
+  { firestore, getNow }: ServerContext,
   { id, userId }: UserNotification,
 ): Promise<boolean> {
   const unread = await firestore
     .collection('notifications')
     .where('userId', '==', userId)
     .where('readAt', '==', null)
+    .where('createdAt', '>=', new Date(getNow() - MAX_NOTIFICATION_AGE_MS))
     .limit(2)
     .get();
   return unread.docs.some((snapshot) => snapshot.id !== id);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '../dates';
 import {
   dateSchema,
   datetimeSchema,
@@ -10,6 +11,9 @@ import {
 } from './fields';
 import { decisionSchema, requestCollectionSchema } from './request';
 import { shiftSchema } from './shift';
+
+/** The app does not list an older notification, so its user cannot mark it as read. */
+export const MAX_NOTIFICATION_AGE_MS = 30 * DAY_MS;
 
 /** A shift as it was when the notification was created. `start` and `end` are stored as numbers. */
 export const shiftSummarySchema = shiftSchema

@@ -76,6 +76,15 @@ describe('push delivery', () => {
     ]);
   });
 
+  it('does not mention an unread notification that the app no longer lists', async () => {
+    const createdAt = new Date('2026-12-01');
+    await fixture.writeDocument('notifications/old', { userId: 'anna', readAt: null, createdAt });
+
+    await handleEvent(await createShiftEvent());
+
+    expect(fixture.listPushes().map(({ body }) => body.split('\n')[1])).toEqual([undefined]);
+  });
+
   it('stores the notification of a user without tokens', async () => {
     await fixture.writeDocument('users/anna', { pushTokens: [] });
 
