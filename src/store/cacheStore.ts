@@ -1,3 +1,4 @@
+import { minBy } from 'es-toolkit/array';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Query } from '@/domain/sync/query';
@@ -27,4 +28,10 @@ export type CacheStore = StoreApi<CacheState>;
 
 export function createCacheStore(): CacheStore {
   return createStore<CacheState>(() => ({ results: {}, watchedQueries: {} }));
+}
+
+/** Returns when the server last confirmed the oldest of the watched results. */
+export function selectOldestSyncedAt({ results, watchedQueries }: CacheState): number | undefined {
+  const watchedResults = Object.keys(watchedQueries).flatMap((key) => results[key] ?? []);
+  return minBy(watchedResults, ({ syncedAt }) => syncedAt)?.syncedAt;
 }

@@ -9,6 +9,7 @@ import { createSessionStore } from '@/store/sessionStore';
 import { createUser } from '../../../tests/support/builders';
 import { renderComponent } from '../../../tests/support/renderComponent';
 import { PendingChangesBanner } from '../PendingChangesBanner';
+import { PlannerOfflineBanner } from '../PlannerOfflineBanner';
 import { SyncStatusLine } from '../SyncStatusLine';
 
 const NOW = toDatetime('2027-01-12', '09:41');
@@ -17,12 +18,15 @@ function createMutation(status, createdAt = NOW) {
   return { collection: 'tasks', createdAt, state: { status } };
 }
 
-function renderInSession(element, { isConnected = true, lastSyncedAt = null, mutations = [] }) {
+function renderInSession(
+  element,
+  { isConnected = true, lastSyncedAt = null, mutations = [], cache },
+) {
   const store = createSessionStore(createUser(), lastSyncedAt);
   store.setState({ isConnected });
   const queue = { store: createStore(() => ({ mutations })) };
   renderComponent(
-    <SessionContext value={{ store, queue }}>
+    <SessionContext value={{ store, queue, cacheStore: createStore(() => cache) }}>
       <NavigationContainer>{element}</NavigationContainer>
     </SessionContext>,
   );
@@ -65,5 +69,20 @@ describe('PendingChangesBanner', () => {
   ])('shows "%s"', (expected, state) => {
     renderInSession(<PendingChangesBanner />, state);
     expect(screen.getByRole('button')).toHaveTextContent(expected);
+  });
+});
+
+describe('PlannerOfflineBanner', () => {
+  it('shows the sync time of the oldest watched result', () => {
+    const results = {
+      shifts: { syncedAt: NOW },
+      pendingLeave: { syncedAt: toDatetime('2027-01-11', '08:12') },
+      unwatched: { syncedAt: 0 },
+    };
+    const cache = { results, watchedQueries: { shifts: {}, pendingLeave: {} } };
+
+    renderInSession(<PlannerOfflineBanner />, { isConnected: false, cache });
+
+    expect(screen.getByText(/last synced 11 Jan 08:12/)).toBeOnTheScreen();
   });
 });

@@ -5,10 +5,11 @@ import { DamageReportBadges } from '@/components/DamageReportBadges';
 import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
 import { RowCard } from '@/components/RowCard';
 import { Screen } from '@/components/Screen';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import { Text } from '@/components/Text';
 import { useDocument } from '@/hooks/useDocument';
 import { useIsPending } from '@/hooks/useMutations';
-import { useIsPlanner, useSession } from '@/hooks/useSession';
+import { useIsOnline, useIsPlanner, useSession } from '@/hooks/useSession';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
 
@@ -21,6 +22,7 @@ export function DamageReportDetailScreen({ route, navigation }: ScreenProps<'Dam
   const { reportId } = route.params;
   const { t } = useTranslation();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const isPlanner = useIsPlanner();
   const isPending = useIsPending('damageReports', reportId);
   const { document: report, status } = useDocument('damageReports', reportId);
@@ -40,6 +42,7 @@ export function DamageReportDetailScreen({ route, navigation }: ScreenProps<'Dam
   return (
     <Screen
       title={t(vehicleId === null ? 'damage.detail.damageTitle' : 'damage.detail.defectTitle')}
+      toolbar={!isOnline && <SyncStatusLine />}
       onRefresh={refresh}
       footer={canResolve && <ResolveButton reportId={reportId} />}
     >

@@ -7,11 +7,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { MissingDocumentScreen } from '@/components/MissingDocumentScreen';
+import { PlannerOfflineBanner } from '@/components/PlannerOfflineBanner';
 import { Screen } from '@/components/Screen';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import type { Receipt } from '@/domain/schemas/receipt';
 import { useDocument } from '@/hooks/useDocument';
 import { useIsPending } from '@/hooks/useMutations';
-import { useIsPlanner, useSession } from '@/hooks/useSession';
+import { useIsOnline, useIsPlanner, useSession } from '@/hooks/useSession';
 import type { ScreenProps } from '@/types/navigation';
 
 import { MarkProcessedSheet } from './components/MarkProcessedSheet';
@@ -24,6 +26,7 @@ export function ReceiptDetailScreen({ route, navigation }: ScreenProps<'ReceiptD
   const { receiptId } = route.params;
   const { t } = useTranslation();
   const { userId } = useSession();
+  const isOnline = useIsOnline();
   const isPlanner = useIsPlanner();
   const isPending = useIsPending('receipts', receiptId);
   const { document: receipt, status } = useDocument('receipts', receiptId);
@@ -64,7 +67,11 @@ export function ReceiptDetailScreen({ route, navigation }: ScreenProps<'ReceiptD
   );
 
   return (
-    <Screen title={t('receipts.detail.title')} footer={(canEdit || canProcess) && buttons}>
+    <Screen
+      title={t('receipts.detail.title')}
+      toolbar={!isOnline && (isOwn ? <SyncStatusLine /> : <PlannerOfflineBanner />)}
+      footer={(canEdit || canProcess) && buttons}
+    >
       {isProcessed && <Banner tone="success" icon={Lock} message={t('receipts.detail.locked')} />}
       <ReceiptSummaryCard receipt={receipt} />
       <PdfCard mediaKey={receipt.pdfPath} />

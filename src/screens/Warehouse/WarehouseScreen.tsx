@@ -11,9 +11,10 @@ import { NoResultsState } from '@/components/NoResultsState';
 import { QueryState } from '@/components/QueryState';
 import { Screen } from '@/components/Screen';
 import { SearchField } from '@/components/SearchField';
+import { SyncStatusLine } from '@/components/SyncStatusLine';
 import type { Item } from '@/domain/schemas/equipment';
 import { searchItems } from '@/domain/warehouse/itemSearch';
-import { useSession } from '@/hooks/useSession';
+import { useIsOnline, useSession } from '@/hooks/useSession';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 import type { ScreenProps } from '@/types/navigation';
@@ -32,6 +33,7 @@ export function WarehouseScreen({ navigation }: ScreenProps<'Warehouse'>) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { refresh } = useSession();
+  const isOnline = useIsOnline();
   const { index, status } = useItemIndex();
   const [query, setQuery] = useState('');
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
@@ -57,21 +59,24 @@ export function WarehouseScreen({ navigation }: ScreenProps<'Warehouse'>) {
       title={t('warehouse.title')}
       body="fixed"
       toolbar={
-        <View style={styles.toolbar}>
-          <SearchField
-            label={t('warehouse.search')}
-            value={query}
-            onChangeText={changeQuery}
-            style={styles.search}
-          />
-          <IconButton
-            icon={ScanBarcode}
-            label={t('warehouse.scanner.title')}
-            variant="filled"
-            size="large"
-            onPress={() => navigation.navigate('BarcodeScanner')}
-          />
-        </View>
+        <>
+          {!isOnline && <SyncStatusLine />}
+          <View style={styles.toolbar}>
+            <SearchField
+              label={t('warehouse.search')}
+              value={query}
+              onChangeText={changeQuery}
+              style={styles.search}
+            />
+            <IconButton
+              icon={ScanBarcode}
+              label={t('warehouse.scanner.title')}
+              variant="filled"
+              size="large"
+              onPress={() => navigation.navigate('BarcodeScanner')}
+            />
+          </View>
+        </>
       }
     >
       <CardList

@@ -5,8 +5,7 @@ export const actions: Translation<typeof english> = {
   saveFailed:
     'Dit is niet opgeslagen. Controleer of je telefoon nog ruimte heeft en probeer het opnieuw.',
   timerRunning: 'Je bent al ingeklokt. Klok eerst uit.',
-  offline:
-    'Je bent offline. Dit is de laatst gesynchroniseerde versie; wijzigen kan alleen met verbinding.',
+  offline: 'Je bent offline, bijgewerkt {{time}}. Wijzigen kan alleen met verbinding.',
   conflict: 'Iemand heeft dit net gewijzigd. Bekijk de nieuwste versie.',
   notFound: 'Dit bestaat niet meer.',
   denied: 'Je account mag dit niet doen.',
