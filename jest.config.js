@@ -97,7 +97,8 @@ module.exports = {
   maxWorkers: Math.min(availableParallelism(), 4),
   testSequencer: `${SUPPORT}/sequencer.js`,
   testTimeout: 60_000,
-  workerIdleMemoryLimit: '2GB',
+  // A worker with a larger heap cannot exit within the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '1GB',
   projects: [
     {
       ...nodeOptions,
