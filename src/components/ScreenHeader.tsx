@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -54,21 +54,31 @@ function TabHeader({ title, subtitle, leading, action }: ScreenHeaderProps) {
 function DetailHeader({ title, action }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const [actionWidth, setActionWidth] = useState(MIN_TOUCH_SIZE);
 
   return (
     <View style={styles.header}>
       <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
-      <Text
-        role="heading"
-        variant="rowTitle"
-        align="center"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
-        style={styles.titles}
+      <View style={styles.titleRow}>
+        {/* Centres the title beside an action that is wider than the back button, while it fits. */}
+        <View style={[styles.spacer, { width: actionWidth - MIN_TOUCH_SIZE }]} />
+        <Text
+          role="heading"
+          variant="rowTitle"
+          align="center"
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.detailTitle}
+        >
+          {title}
+        </Text>
+      </View>
+      <View
+        onLayout={(event) => setActionWidth(event.nativeEvent.layout.width)}
+        style={styles.action}
       >
-        {title}
-      </Text>
-      <View style={styles.action}>{action}</View>
+        {action}
+      </View>
     </View>
   );
 }
@@ -85,6 +95,9 @@ const styles = StyleSheet.create({
   titles: { flex: 1 },
   indented: { paddingLeft: spacing.xs },
   tabTitle: { fontWeight: '700' },
+  titleRow: { flex: 1, flexDirection: 'row' },
+  spacer: { flexShrink: 1 },
+  detailTitle: { flexGrow: 1, flexShrink: 0, maxWidth: '100%' },
   action: {
     flexDirection: 'row',
     justifyContent: 'flex-end',
