@@ -1,6 +1,13 @@
+import { clamp } from 'es-toolkit/math';
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 import { radius, spacing } from '@/theme/tokens';
 import { createStyleHook, useTheme } from '@/theme/useTheme';
@@ -8,6 +15,8 @@ import { createStyleHook, useTheme } from '@/theme/useTheme';
 import { FieldError } from './FieldError';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+
+const LOWERED_LABEL_OFFSET = 11;
 
 export interface FieldProps {
   label: string;
@@ -42,6 +51,11 @@ export function FieldFrame({
 }: FieldFrameProps) {
   const styles = useStyles();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const loweredLabelStyle = [
+    styles.loweredLabel,
+    { top: LOWERED_LABEL_OFFSET * clamp(fontScale, 1, 2) },
+  ];
 
   return (
     <View style={[styles.field, style]}>
@@ -56,7 +70,7 @@ export function FieldFrame({
             color="secondary"
             importantForAccessibility="no"
             numberOfLines={isLabelLowered ? 1 : undefined}
-            style={[styles.label, isLabelLowered && styles.loweredLabel]}
+            style={[styles.label, isLabelLowered && loweredLabelStyle]}
           >
             {label}
           </Text>
@@ -92,7 +106,7 @@ const useStyles = createStyleHook(({ colors, tones }) =>
     invalid: { borderColor: tones.danger.color },
     content: { flex: 1, paddingVertical: 7 },
     label: { fontSize: 12, lineHeight: 16 },
-    loweredLabel: { top: 11, marginVertical: -2, fontSize: 16, lineHeight: 20, fontWeight: '400' },
+    loweredLabel: { marginVertical: -2, fontSize: 16, lineHeight: 20, fontWeight: '400' },
     hint: { paddingHorizontal: spacing.xs },
   }),
 );

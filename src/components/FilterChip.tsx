@@ -33,7 +33,12 @@ export function FilterChip({
       onPress={() => onPress()}
       style={[styles.chip, { backgroundColor }]}
     >
-      <Text variant="label" numberOfLines={1} style={[styles.label, { color }]}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        style={[styles.label, { color }]}
+      >
         {label}
       </Text>
       {hasMenu && <ChevronDown size={16} color={color} />}

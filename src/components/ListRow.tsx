@@ -8,6 +8,7 @@ import {
   type TextStyle,
 } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -21,6 +22,8 @@ interface ListRowProps extends AccessibilityProps {
   subtitle?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** Like `trailing`, for wide content: at a large text size it moves below the subtitle. */
+  detail?: ReactNode;
   /** Content below the subtitle, such as badges. */
   children?: ReactNode;
   onPress?: () => void;
@@ -35,6 +38,7 @@ export function ListRow({
   subtitle,
   leading,
   trailing,
+  detail,
   children,
   onPress,
   hasChevron = onPress !== undefined,
@@ -43,9 +47,11 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps) {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
+  const hasValueBesideTitle = value !== undefined && !isLargeText;
 
   const titleText = (
-    <Text variant="rowTitle" style={[value !== undefined && styles.titleBesideValue, titleStyle]}>
+    <Text variant="rowTitle" style={[hasValueBesideTitle && styles.titleBesideValue, titleStyle]}>
       {title}
     </Text>
   );
@@ -56,7 +62,7 @@ export function ListRow({
         {value === undefined ? (
           titleText
         ) : (
-          <View style={styles.titleLine}>
+          <View style={hasValueBesideTitle && styles.titleLine}>
             {titleText}
             <Text variant="rowTitle" isTabular>
               {value}
@@ -68,10 +74,12 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {detail && isLargeText ? <View style={styles.stackedDetail}>{detail}</View> : null}
         {children}
       </View>
+      {detail && !isLargeText ? <View style={styles.trailing}>{detail}</View> : null}
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
-      {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
+      {hasChevron && !isLargeText && <ChevronRight size={18} color={colors.textSecondary} />}
     </>
   );
 
@@ -103,6 +111,7 @@ const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
   titleLine: { flexDirection: 'row', gap: spacing.sm },
   titleBesideValue: { flex: 1 },
+  stackedDetail: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   trailing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,8 +4,12 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '@/theme/tokens';
 import { createStyleHook } from '@/theme/useTheme';
 
+import { MaxFontScaleContext } from './Text';
 import { useToastOffset } from './ToastProvider';
 import { useBottomInset } from './useBottomInset';
+
+/** The footer and the keyboard together must leave space for the focused field. */
+const MAX_FOOTER_FONT_SCALE = 1.4;
 
 export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' | 'onLayout'>) {
   const styles = useStyles();
@@ -21,7 +25,7 @@ export function ScreenFooter({ children, onLayout }: Pick<ViewProps, 'children' 
       }}
       style={[styles.footer, { paddingBottom: bottomInset + spacing.md }]}
     >
-      {children}
+      <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{children}</MaxFontScaleContext>
     </View>
   );
 }

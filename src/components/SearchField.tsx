@@ -35,6 +35,7 @@ export function SearchField({ label, value, onChangeText, style }: SearchFieldPr
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={1.4}
         style={styles.input}
       />
       {value !== '' && (

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
 import { Text } from './Text';
@@ -16,14 +17,20 @@ export const SectionHeader = memo(function SectionHeader({
   detail,
   leading,
 }: SectionHeaderProps) {
+  const isLargeText = useIsLargeText();
+
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, isLargeText && styles.wrappingHeader]}>
       {leading}
-      <Text role="heading" variant="label" style={styles.title}>
+      <Text
+        role="heading"
+        variant="label"
+        style={[styles.title, isLargeText ? styles.wrappingTitle : styles.fill]}
+      >
         {title}
       </Text>
       {detail ? (
-        <Text variant="caption" color="secondary" align="right" isTabular style={styles.detail}>
+        <Text variant="caption" color="secondary" isTabular style={!isLargeText && styles.detail}>
           {detail}
         </Text>
       ) : null}
@@ -39,6 +46,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingTop: spacing.xs,
   },
-  title: { flex: 1, fontWeight: '700' },
-  detail: { maxWidth: '55%' },
+  wrappingHeader: { flexWrap: 'wrap', rowGap: 0 },
+  title: { fontWeight: '700' },
+  fill: { flex: 1 },
+  wrappingTitle: { flexGrow: 1, maxWidth: '90%' },
+  detail: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -7,9 +7,10 @@ import { NavigationContext } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
 import { IconButton } from './IconButton';
@@ -19,6 +20,8 @@ import { Text } from './Text';
 import { IsInSheetContext } from './TextInput';
 
 const FULL_SNAP_POINTS = ['100%'];
+/** At a large text size, a non-modal sheet would otherwise cover the screen that must stay usable. */
+const MAX_NON_MODAL_HEIGHT_RATIO = 0.6;
 
 export interface SheetProps {
   isOpen: boolean;
@@ -54,6 +57,9 @@ function OpenSheet({
 }: Omit<SheetProps, 'isOpen'>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const windowHeight = useWindowDimensions().height;
+  const isLargeText = useIsLargeText();
+  const maxHeight = isLargeText && !isModal ? windowHeight * MAX_NON_MODAL_HEIGHT_RATIO : undefined;
   const modalRef = useRef<BottomSheetModal>(null);
   // A change of `enableContentPanningGesture` remounts the content, which closes the keyboard.
   const [isContentDraggable] = useState(canSwipeDown);
@@ -118,6 +124,7 @@ function OpenSheet({
       stackBehavior="push"
       topInset={insets.top + spacing.sm}
       enableDynamicSizing={height === 'content'}
+      maxDynamicContentSize={maxHeight}
       snapPoints={height === 'full' ? FULL_SNAP_POINTS : undefined}
       enablePanDownToClose={canSwipeDown}
       enableContentPanningGesture={isContentDraggable}
@@ -136,7 +143,11 @@ function OpenSheet({
           <View
             {...escapeProps}
             style={contentStyle}
-            onLayout={(event) => onContentHeightChange?.(event.nativeEvent.layout.height)}
+            onLayout={(event) =>
+              onContentHeightChange?.(
+                Math.min(event.nativeEvent.layout.height, maxHeight ?? Infinity),
+              )
+            }
           >
             {content}
           </View>

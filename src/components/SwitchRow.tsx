@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Switch, View } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { stageColors } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
@@ -25,6 +26,7 @@ export function SwitchRow({
   isDisabled,
 }: SwitchRowProps) {
   const { colors, tones } = useTheme();
+  const isLargeText = useIsLargeText();
 
   return (
     <ListRow
@@ -34,7 +36,7 @@ export function SwitchRow({
       accessibilityHint={description}
       title={label}
       subtitle={description}
-      leading={leading}
+      leading={!isLargeText && leading}
       hasChevron={false}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}

@@ -1,8 +1,19 @@
+import { createContext, use } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ToneName } from '@/theme/themes';
 import { typography, type TextVariant } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
+
+const MAX_FONT_SCALE = 2;
+const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: 1.4,
+  figure: 1.4,
+  heading: 1.7,
+};
+
+/** Lowers the maximum font scale of the texts in a pinned area, which cannot scroll. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -21,7 +32,10 @@ export function Text({
   ...props
 }: TextProps) {
   const { colors, tones } = useTheme();
-  const isLarge = variant === 'title' || variant === 'figure';
+  const maxFontScale = Math.min(
+    use(MaxFontScaleContext),
+    MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE,
+  );
 
   function getColorValue(): string {
     if (color === 'text' || color === 'onTone') return colors[color];
@@ -30,7 +44,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={isLarge ? 1.4 : 2}
+      maxFontSizeMultiplier={maxFontScale}
       style={[
         typography[variant],
         { color: getColorValue(), textAlign: align },

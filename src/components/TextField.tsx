@@ -71,6 +71,7 @@ export function TextField({
           ref={inputRef}
           aria-label={label}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={size === 'large' ? 1.4 : 2}
           {...propsByVariant[variant]}
           {...inputProps}
           onFocus={(event) => {

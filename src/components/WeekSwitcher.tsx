@@ -27,7 +27,14 @@ export function WeekSwitcher({ weekStartDate, onChange, style }: WeekSwitcherPro
         variant="plain"
         onPress={() => onChange(addDays(weekStartDate, -DAYS_PER_WEEK))}
       />
-      <Text role="heading" aria-live="polite" variant="label" align="center" style={styles.label}>
+      <Text
+        role="heading"
+        aria-live="polite"
+        variant="label"
+        align="center"
+        maxFontSizeMultiplier={1.4}
+        style={styles.label}
+      >
         {formatWeek(weekStartDate)}
       </Text>
       <IconButton

@@ -94,7 +94,7 @@ function OvertimeWeekRow({ week }: { week: OvertimeWeek }) {
         total: formatDuration(week.totalMinutes),
         contract: formatDuration(week.contractMinutes),
       })}
-      trailing={
+      detail={
         <Text variant="rowTitle" color="success" isTabular>
           {`+${formatDuration(week.overtimeMinutes)}`}
         </Text>

@@ -79,7 +79,7 @@ const Balance = memo(function Balance({ label, minutes, icon, tone, screen }: Ba
         <Text variant="caption" color="secondary">
           {label}
         </Text>
-        <Text variant="heading" isTabular style={styles.figure}>
+        <Text variant="heading" isTabular maxFontSizeMultiplier={1.4} style={styles.figure}>
           {minutes === null ? '–' : formatDuration(minutes)}
         </Text>
       </View>

@@ -47,7 +47,7 @@ export function EntryRow({ entry, onDelete }: EntryRowProps) {
           title={projectName}
           subtitle={times}
           leading={<DateColumn date={entry.date} />}
-          trailing={
+          detail={
             <Text variant="rowTitle" isTabular>
               {formatDuration(calculateWorkedMinutes(entry))}
             </Text>

@@ -8,6 +8,7 @@ import { useTimer } from '@/components/useTimer';
 import { findShiftForClockIn } from '@/domain/hours/timer';
 import type { Shift } from '@/domain/schemas/shift';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProjectName } from '@/hooks/useProjectName';
 import { useSessionQuery } from '@/hooks/useQuery';
 import { radius, spacing } from '@/theme/tokens';
@@ -19,11 +20,12 @@ import { TimerText } from './TimerText';
 export function TimerCard({ now }: { now: number }) {
   const { runningEntry, toggleBreak } = useTimer();
   const shift = findShiftForClockIn(useSessionQuery('shifts').documents, now);
+  const isLargeText = useIsLargeText();
 
   return (
     <Card style={styles.card}>
-      <View style={styles.row}>
-        <View style={styles.status}>
+      <View style={isLargeText ? styles.column : styles.row}>
+        <View style={!isLargeText && styles.status}>
           {runningEntry ? <RunningStatus entry={runningEntry} /> : <IdleStatus shift={shift} />}
         </View>
         <ClockButton shift={shift} style={styles.button} />
@@ -72,6 +74,7 @@ function RunningStatus({ entry }: { entry: TimeEntry }) {
 const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.sm },
   status: { flexGrow: 1, flexBasis: 110 },
   button: { minWidth: 136 },
   label: { flexDirection: 'row', alignItems: 'center', gap: 6 },

@@ -11,6 +11,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { toLocalDate } from '@/domain/dates';
 import type { TimeEntry } from '@/domain/schemas/timeEntry';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsPending } from '@/hooks/useMutations';
 import { useFormatters } from '@/i18n/useFormatters';
 import { MIN_TOUCH_SIZE, spacing } from '@/theme/tokens';
@@ -28,6 +29,7 @@ export function TimerDetails({ entry, now, onToggleBreak }: TimerDetailsProps) {
   const { colors } = useTheme();
   const { formatDuration, formatTimestamp } = useFormatters();
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const isPending = useIsPending('timeEntries', entry.id);
   const isOnBreak = entry.breakStartedAt !== null;
   const details = [
@@ -37,11 +39,11 @@ export function TimerDetails({ entry, now, onToggleBreak }: TimerDetailsProps) {
   ];
 
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Touchable
         accessibilityHint={t('hours.timer.editHint')}
         onPress={() => navigation.navigate('TimeEntryForm', { entryId: entry.id })}
-        style={styles.details}
+        style={[styles.details, !isLargeText && styles.fill]}
       >
         <View style={styles.start}>
           <Pencil size={14} color={colors.textSecondary} />
@@ -58,7 +60,7 @@ export function TimerDetails({ entry, now, onToggleBreak }: TimerDetailsProps) {
         tone={isOnBreak ? 'warning' : 'primary'}
         size="small"
         onPress={onToggleBreak}
-        style={styles.button}
+        style={!isLargeText && styles.button}
       />
     </View>
   );
@@ -66,7 +68,9 @@ export function TimerDetails({ entry, now, onToggleBreak }: TimerDetailsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  details: { flex: 1, justifyContent: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
+  column: { gap: spacing.sm },
+  fill: { flex: 1 },
+  details: { justifyContent: 'center', gap: 2, minHeight: MIN_TOUCH_SIZE },
   start: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   text: { flexShrink: 1 },
   button: { minWidth: 136, maxWidth: '60%' },

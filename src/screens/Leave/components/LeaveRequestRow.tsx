@@ -24,7 +24,7 @@ export function LeaveRequestRow({ request, onWithdraw }: LeaveRequestRowProps) {
     <ListRow
       title={dates}
       subtitle={`${t('leave.dayCount', { count: countDays(request) })} · ${formatHours(request.hours)}`}
-      trailing={
+      detail={
         request.status === 'pending' && (
           <Button
             label={t('leave.withdraw.action')}

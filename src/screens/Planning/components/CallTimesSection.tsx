@@ -32,7 +32,7 @@ export function CallTimesSection({ callTimes }: { callTimes: readonly CallTime[]
               title={name}
               subtitle={role}
               leading={<Avatar userId={userId} name={name} isFilled={isOwn} />}
-              trailing={
+              detail={
                 <>
                   {isOwn && <Badge label={t('common.you')} />}
                   <Text variant="rowTitle" color={isOwn ? 'primary' : 'text'} isTabular>

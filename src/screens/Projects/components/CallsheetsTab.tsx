@@ -62,7 +62,7 @@ function CallsheetRow({ callsheet: { id, projectId, date, callTimes } }: { calls
           />
         )
       }
-      trailing={date === today && <Badge label={t('common.today')} />}
+      detail={date === today && <Badge label={t('common.today')} />}
       onPress={() => navigation.navigate('Callsheet', { callsheetId: id })}
     />
   );

@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  addButton: { marginVertical: -spacing.xs, paddingHorizontal: spacing.xs },
+  addButton: { maxWidth: '100%', marginVertical: -spacing.xs, paddingHorizontal: spacing.xs },
   signButton: { marginRight: -spacing.sm },
 });

@@ -41,7 +41,7 @@ export function CompanyReceiptRow({ receipt, onMarkProcessed }: CompanyReceiptRo
         title={receipt.supplier}
         subtitle={`${formatDate(receipt.date, 'dayMonth')} · ${name}`}
         leading={!isNarrow && <Avatar userId={userId} name={name} />}
-        trailing={
+        detail={
           <RowAmount cents={convertEurosToCents(receipt.total)}>
             <Badge label={t(`receipts.paidWith.${paidWith}`)} tone={tone} />
             {isPending && <PendingBadge />}

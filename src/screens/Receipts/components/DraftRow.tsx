@@ -45,7 +45,7 @@ export function DraftRow({ draft, onDiscard }: DraftRowProps) {
             date: formatDate(toLocalDate(createdAt), 'dayMonth'),
           })}
           leading={!isNarrow && <IconSquare icon={FilePen} tone="warning" />}
-          trailing={
+          detail={
             <RowAmount cents={parseAmountCents(values.amounts.total)}>
               <ReceiptStatusBadge id={id} status="draft" />
             </RowAmount>

@@ -10,6 +10,7 @@ import {
   type AmountTexts,
 } from '@/domain/receipts/amountTexts';
 import type { VatRate } from '@/domain/receipts/vat';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
 
@@ -23,6 +24,8 @@ interface RateFieldsProps {
 export function RateFields({ rate, getFieldProps, onChange }: RateFieldsProps) {
   const { t } = useTranslation();
   const { languageTag } = useFormatters();
+  const isLargeText = useIsLargeText();
+  const fieldStyle = !isLargeText && styles.field;
   const netProps = getFieldProps(`net${rate}`);
 
   function changeAmounts(netText: string, vatText: string): void {
@@ -30,21 +33,25 @@ export function RateFields({ rate, getFieldProps, onChange }: RateFieldsProps) {
   }
 
   return (
-    <View style={styles.row}>
-      <Badge label={`${rate}%`} tone={netProps.value ? 'primary' : 'neutral'} style={styles.rate} />
+    <View style={isLargeText ? styles.column : styles.row}>
+      <Badge
+        label={`${rate}%`}
+        tone={netProps.value ? 'primary' : 'neutral'}
+        style={!isLargeText && styles.rate}
+      />
       <TextField
         {...netProps}
         label={t('receipts.fields.net')}
         aria-label={t('receipts.fields.netAtRate', { rate })}
         onChangeText={(text) => changeAmounts(text, calculateVatText(text, rate, languageTag))}
-        style={styles.field}
+        style={fieldStyle}
       />
       <TextField
         {...getFieldProps(`vat${rate}`)}
         label={t('receipts.fields.vat')}
         aria-label={t('receipts.fields.vatAtRate', { rate })}
         onChangeText={(text) => changeAmounts(calculateNetText(text, rate, languageTag), text)}
-        style={styles.field}
+        style={fieldStyle}
       />
     </View>
   );
@@ -52,6 +59,7 @@ export function RateFields({ rate, getFieldProps, onChange }: RateFieldsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  column: { gap: spacing.sm },
   rate: { justifyContent: 'center', minWidth: 46, marginTop: spacing.lg },
   field: { flex: 1 },
 });

@@ -30,7 +30,7 @@ export function ReceiptRow({ receipt }: { receipt: Receipt }) {
         title={receipt.supplier}
         subtitle={`${formatDate(date, 'dayMonth')} · ${t(`receipts.paidWith.${paidWith}`)}`}
         leading={!isNarrow && <IconSquare {...PAYMENT_METHOD_ICONS[paidWith]} />}
-        trailing={
+        detail={
           <RowAmount cents={convertEurosToCents(receipt.total)}>
             <ReceiptStatusBadge id={receiptId} status={status} />
           </RowAmount>

@@ -6,12 +6,14 @@ import { DateField } from '@/components/DateField';
 import { FormTextField } from '@/components/FormTextField';
 import { isImplausiblyOld } from '@/domain/receipts/receiptForm';
 import { MAX_NAME_LENGTH } from '@/domain/schemas/fields';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { spacing } from '@/theme/tokens';
 
 import type { ReceiptControl } from '../receiptControl';
 
 export function SupplierDateFields({ control, today }: { control: ReceiptControl; today: string }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { field, fieldState } = useController({ control, name: 'date' });
   const date = field.value;
   // A misread year shows before the user submits.
@@ -27,7 +29,7 @@ export function SupplierDateFields({ control, today }: { control: ReceiptControl
         autoCapitalize="words"
         autoCorrect={false}
         returnKeyType="done"
-        style={styles.supplier}
+        style={[styles.supplier, isLargeText && styles.fullWidth]}
       />
       <DateField
         label={t('receipts.fields.date')}
@@ -45,5 +47,6 @@ export function SupplierDateFields({ control, today }: { control: ReceiptControl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   supplier: { flexGrow: 20, flexBasis: 180 },
+  fullWidth: { flexBasis: '100%' },
   date: { flexGrow: 1, flexBasis: 126 },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/Text';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useProjectName } from '@/hooks/useProjectName';
 import { getToneForId } from '@/theme/getToneForId';
 import { radius, spacing } from '@/theme/tokens';
@@ -14,9 +15,10 @@ interface ProjectHeadingProps {
 export function ProjectHeading({ projectId, locationName }: ProjectHeadingProps) {
   const { color } = useTheme().tones[getToneForId(projectId)];
   const projectName = useProjectName(projectId);
+  const isLargeText = useIsLargeText();
 
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, isLargeText && styles.wrappingHeading]}>
       <View style={[styles.dot, { backgroundColor: color }]} />
       <Text role="heading" variant="rowTitle" style={styles.name}>
         {projectName}
@@ -24,9 +26,8 @@ export function ProjectHeading({ projectId, locationName }: ProjectHeadingProps)
       <Text
         variant="caption"
         color="secondary"
-        align="right"
         numberOfLines={2}
-        style={styles.location}
+        style={isLargeText ? styles.locationLine : styles.location}
       >
         {locationName}
       </Text>
@@ -42,7 +43,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  wrappingHeading: { flexWrap: 'wrap', rowGap: 0 },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
   name: { flex: 1 },
-  location: { maxWidth: '40%' },
+  location: { maxWidth: '40%', textAlign: 'right' },
+  locationLine: { width: '100%' },
 });

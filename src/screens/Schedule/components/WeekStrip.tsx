@@ -53,7 +53,14 @@ export function WeekStrip({ days, warnings, isLoaded, selectedDate, onSelect }: 
           onSelect(addDays(weekStartDate, getWeekdayIndex(selectedDate)))
         }
       />
-      <Text variant="caption" color="secondary" align="center" isTabular style={styles.totals}>
+      <Text
+        variant="caption"
+        color="secondary"
+        align="center"
+        isTabular
+        maxFontSizeMultiplier={1.4}
+        style={styles.totals}
+      >
         {describeShifts(days.flatMap(({ shifts }) => shifts))}
       </Text>
       <View role="tablist" style={styles.days}>

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { RowCard } from '@/components/RowCard';
 import { getWeekStartDate } from '@/domain/dates';
 import { getContractHoursPerWeek } from '@/domain/hours/totals';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useUser } from '@/hooks/useSession';
 import { useToday } from '@/hooks/useToday';
 import { useFormatters } from '@/i18n/useFormatters';
@@ -16,6 +17,7 @@ export function AccountCard() {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const user = useUser();
+  const isLargeText = useIsLargeText();
   const hoursPerWeek = getContractHoursPerWeek(user, getWeekStartDate(useToday()));
 
   return (
@@ -24,7 +26,7 @@ export function AccountCard() {
         title={user.name}
         titleStyle={typography.heading}
         subtitle={user.email}
-        leading={<Avatar userId={user.id} name={user.name} size={56} isFilled />}
+        leading={!isLargeText && <Avatar userId={user.id} name={user.name} size={56} isFilled />}
       />
       <ListRow
         title={`${t(`settings.account.roles.${user.role}`)} · ${t(`settings.account.employment.${user.employment}`)}`}

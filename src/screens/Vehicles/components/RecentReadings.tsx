@@ -53,7 +53,7 @@ function ReadingRow({ log }: { log: OdometerLog }) {
       title={t('vehicles.km', { km: formatNumber(log.km) })}
       subtitle={`${formatRelativeDay(log.date, today)} · ${name}`}
       leading={<Avatar userId={log.userId} name={name} />}
-      trailing={isPending && <PendingBadge />}
+      detail={isPending && <PendingBadge />}
     />
   );
 }

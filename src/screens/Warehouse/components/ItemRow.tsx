@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ListRow';
 import { Text } from '@/components/Text';
 import type { Item } from '@/domain/schemas/equipment';
 import { getStockLevel } from '@/domain/warehouse/stock';
+import { useIsLargeText } from '@/hooks/useIsLargeText';
 import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import { useFormatters } from '@/i18n/useFormatters';
 import { spacing } from '@/theme/tokens';
@@ -20,6 +21,7 @@ export function ItemRow({ item }: { item: Item }) {
   const { formatNumber } = useFormatters();
   const { tones } = useTheme();
   const isNarrow = useIsNarrowWindow();
+  const isLargeText = useIsLargeText();
   const level = getStockLevel(item);
   const tone = STOCK_TONES[level];
   const available = formatNumber(item.stockAvailable);
@@ -33,8 +35,8 @@ export function ItemRow({ item }: { item: Item }) {
       aria-label={`${item.name}, ${subtitle}, ${t('warehouse.stockSummary', { available, total })}`}
       hasChevron={!isNarrow}
       onPress={() => navigation.navigate('ItemDetail', { itemId: item.id })}
-      trailing={
-        <View>
+      detail={
+        <View style={isLargeText && styles.stockLine}>
           <View style={styles.available}>
             {level !== 'available' && <TriangleAlert size={14} color={tones[tone].color} />}
             <Text variant="rowTitle" isTabular color={tone}>
@@ -51,6 +53,7 @@ export function ItemRow({ item }: { item: Item }) {
 }
 
 const styles = StyleSheet.create({
+  stockLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   available: {
     flexDirection: 'row',
     alignItems: 'center',
