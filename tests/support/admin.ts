@@ -39,7 +39,7 @@ function getReference(collection: CollectionName, id: string): DocumentReference
 }
 
 function commitWrite(write: () => Promise<void>): Promise<void> {
-  return runWithEmulatorLock('commit', write);
+  return runWithEmulatorLock(TEST_EMULATORS.projectId, 'commit', write);
 }
 
 /** Every app launch downloads these collections, so leftovers would slow down each later test. */

@@ -8,13 +8,13 @@ import { createMediaStore } from '@/repositories/mediaStore';
 import type { AppServices } from '@/services/appServices';
 
 import { createEmulatorClients } from '../../dev/emulators/emulatorClients';
-import { TEST_EMULATORS, type EmulatorPorts } from '../../dev/emulators/emulatorSets';
+import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/fakeServices';
 import { TEST_PASSWORD } from './admin';
 import { createAuthPersistence } from './authPersistence';
 import { createUniqueId } from './builders';
 import { registerCleanup } from './cleanup';
-import { startEmulatorProxy, type EmulatorProxy } from './emulatorProxy';
+import { startEmulatorProxy, type EmulatorProject, type EmulatorProxy } from './emulatorProxy';
 
 // Firestore logs each failed connection, which is the expected state in an offline test.
 setLogLevel('silent');
@@ -72,17 +72,14 @@ function startProcess(
 }
 
 /** Creates a phone with an empty install. It is shut down after the test. */
-export async function createDevice({
-  projectId,
-  ports,
-}: { projectId: string; ports: EmulatorPorts } = TEST_EMULATORS): Promise<Device> {
+export async function createDevice(project: EmulatorProject = TEST_EMULATORS): Promise<Device> {
   const fakes = createFakeServices();
-  const network = await startEmulatorProxy(ports);
+  const network = await startEmulatorProxy(project);
   // Auth's storage key contains the app name, so the name is the same after a restart.
   const appName = createUniqueId('device');
   let appProcess: AppProcess | null = null;
   const getProcess = (): AppProcess =>
-    (appProcess ??= startProcess(fakes, network, projectId, appName));
+    (appProcess ??= startProcess(fakes, network, project.projectId, appName));
 
   const controls: Omit<Device, keyof FakeServices> = {
     network,

@@ -12,6 +12,11 @@ import { createWebChannelTracker, TERMINATE_REQUEST_PATTERN } from './webChannel
  */
 export type ProxyMode = 'pass' | 'reset' | 'blackhole';
 
+export interface EmulatorProject {
+  projectId: string;
+  ports: EmulatorPorts;
+}
+
 export interface EmulatorProxy {
   ports: EmulatorPorts;
   setMode(mode: ProxyMode): void;
@@ -32,12 +37,15 @@ const MUTATION_PATTERN = /mutationId/i;
 const LISTEN_POST_PATTERN = /^POST \S*\/Listen\/channel/;
 const LISTEN_RESPONSE_TIMEOUT_MS = 10_000;
 
-/** Starts a loopback TCP proxy in front of each of `targetPorts`. */
-export async function startEmulatorProxy(targetPorts: EmulatorPorts): Promise<EmulatorProxy> {
+/** Starts a loopback TCP proxy in front of each of the project's `ports`. */
+export async function startEmulatorProxy({
+  projectId,
+  ports: targetPorts,
+}: EmulatorProject): Promise<EmulatorProxy> {
   const servers: Server[] = [];
   const sockets = new Set<Socket>();
   const webChannels = createWebChannelTracker(targetPorts.firestore);
-  const scheduler = createRequestScheduler();
+  const scheduler = createRequestScheduler(projectId);
   const listenResponses: Promise<unknown>[] = [];
   let mode: ProxyMode = 'pass';
   let latencyMs = 0;

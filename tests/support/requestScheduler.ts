@@ -33,16 +33,16 @@ function waitForResponseOrClose(target: Socket): Promise<void> {
   });
 }
 
-function scheduleCommit(target: Socket): void {
+function scheduleCommit(projectId: string, target: Socket): void {
   const response = waitForResponseOrClose(target);
   target.cork();
-  void runWithEmulatorLock('commit', () => {
+  void runWithEmulatorLock(projectId, 'commit', () => {
     target.uncork();
     return response;
   });
 }
 
-export function createRequestScheduler(): RequestScheduler {
+export function createRequestScheduler(projectId: string): RequestScheduler {
   const resolversByTargetId = new Map<string, () => void>();
 
   function settleTarget(targetId: string): void {
@@ -59,7 +59,7 @@ export function createRequestScheduler(): RequestScheduler {
   function scheduleAttach(targetIds: string[], target: Socket): void {
     const firstSnapshots = Promise.all(targetIds.map(waitForTarget));
     target.cork();
-    void runWithEmulatorLock('attach', () => {
+    void runWithEmulatorLock(projectId, 'attach', () => {
       target.uncork();
       return Promise.race([firstSnapshots, delay(ATTACH_TIMEOUT_MS, null, { ref: false })]);
     });
@@ -70,7 +70,7 @@ export function createRequestScheduler(): RequestScheduler {
       if (target.destroyed) return;
       const targetIds = parseTargetIds(request, ADDED_TARGET_PATTERN);
       if (targetIds.length > 0) scheduleAttach(targetIds, target);
-      else if (COMMIT_PATTERN.test(request)) scheduleCommit(target);
+      else if (COMMIT_PATTERN.test(request)) scheduleCommit(projectId, target);
     },
     recordResponse: (response) =>
       parseTargetIds(response, SETTLED_TARGET_PATTERN).forEach(settleTarget),

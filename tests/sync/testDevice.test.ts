@@ -3,6 +3,7 @@ import { FirebaseError } from 'firebase/app';
 import { doc as getReference, getDocFromServer } from 'firebase/firestore';
 import { doc, runTransaction } from 'firebase/firestore/lite';
 
+import { TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import { readDocument, seedUser } from '../support/admin';
 import { createDevice } from '../support/device';
 import { runWithEmulatorLock } from '../support/emulatorLock';
@@ -82,7 +83,7 @@ describe('the emulator lock', () => {
   /** Holds the lock while `operation` starts, and expects it to finish only after the release. */
   async function expectBlockedBy(type, operation) {
     let result;
-    await runWithEmulatorLock(type, async () => {
+    await runWithEmulatorLock(TEST_EMULATORS.projectId, type, async () => {
       result = operation();
       await expect(withTimeout(() => result, 500)).rejects.toThrow('timed out');
     });

@@ -17,6 +17,7 @@ import { createCoreCallables } from '../../../functions/src/coreCallables';
 import { createMediaFunctions } from '../../../functions/src/media/mediaFunctions';
 import { TEST_PASSWORD } from '../../support/admin';
 import { createUniqueId, createUser } from '../../support/builders';
+import { runWithEmulatorLock } from '../../support/emulatorLock';
 import { startLoopbackServer } from '../../support/loopbackServer';
 
 /** The Auth emulator signs every client in to its default project. */
@@ -95,7 +96,9 @@ export async function startBackend() {
     },
 
     async updateDocument(name: CollectionName, id: string, changes: Fields) {
-      await getReference(name, id).update(encodeFields(changes));
+      await runWithEmulatorLock(projectId, 'commit', () =>
+        getReference(name, id).update(encodeFields(changes)),
+      );
     },
 
     async listDocuments<Name extends CollectionName>(name: Name) {
