@@ -14,7 +14,7 @@ function createProject(displayName, fileName, globals = {}) {
 }
 
 module.exports = {
-  maxWorkers: SHARD_COUNT,
+  maxWorkers: SHARD_COUNT + 1,
   testTimeout: 60 * 60_000,
   projects: [
     ...Array.from({ length: SHARD_COUNT }, (_, index) =>
