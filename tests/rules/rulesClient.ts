@@ -1,21 +1,25 @@
 import { readFileSync } from 'node:fs';
 
-import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
+import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { memoize } from 'es-toolkit/function';
+import { initializeApp } from 'firebase/app';
 import {
   collection,
+  connectFirestoreEmulator,
   doc,
   type Firestore,
-  getDocsFromServer,
+  getDocs,
+  getFirestore,
   query,
   runTransaction,
   serverTimestamp,
   setLogLevel,
   where,
-} from 'firebase/firestore';
+} from 'firebase/firestore/lite';
 
 import type { Fields } from '@/domain/collections';
 
+import { LOOPBACK_HOST, TEST_EMULATORS } from '../../dev/emulators/emulatorSets';
 import { registerCleanup } from '../support/cleanup';
 import { createStoredFields } from '../support/server/storedFields';
 import {
@@ -60,7 +64,7 @@ function createClient(firestore: Firestore, userId: string | null) {
     getDocument: (path: string) =>
       runTransaction(firestore, (transaction) => transaction.get(doc(firestore, path))),
     listDocuments: (name: string, ownerId?: string) =>
-      getDocsFromServer(
+      getDocs(
         query(collection(firestore, name), ...(ownerId ? [where('userId', '==', ownerId)] : [])),
       ),
   };
@@ -69,21 +73,19 @@ function createClient(firestore: Firestore, userId: string | null) {
 export function setUpRulesTest(name: string) {
   const projectId = `demo-rules-${name}`;
   const { seedDocument } = setUpIsolatedDatabase(projectId);
-  let environment: RulesTestEnvironment;
 
   beforeAll(async () => {
     const rules = readFileSync('firestore.rules', 'utf8');
-    environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
+    const environment = await initializeTestEnvironment({ projectId, firestore: { rules } });
     registerCleanup(() => environment.cleanup());
   });
 
   /** Returns the client of a test user, or a signed-out client for null. */
   const getClient = memoize((userId: TestUserId | null) => {
-    const context =
-      userId === null
-        ? environment.unauthenticatedContext()
-        : environment.authenticatedContext(userId, getTokenClaims(userId));
-    return createClient(context.firestore() as unknown as Firestore, userId);
+    const firestore = getFirestore(initializeApp({ projectId }, String(userId)));
+    const options = userId ? { mockUserToken: { sub: userId, ...getTokenClaims(userId) } } : {};
+    connectFirestoreEmulator(firestore, LOOPBACK_HOST, TEST_EMULATORS.ports.firestore, options);
+    return createClient(firestore, userId);
   });
 
   return { seedDocument, getClient };
