@@ -5,6 +5,7 @@ const link = 'showday://warehouse';
 
 export const scenarios: Scenario[] = [
   { name: 'list', link },
+  { name: 'offline', link, isOffline: true },
   { name: 'search', link, steps: ({ fill, t }) => fill(t('warehouse.search'), 'head moving') },
   { name: 'no-results', link, steps: ({ fill, t }) => fill(t('warehouse.search'), 'tuba') },
   { name: 'item', link: `${link}/lx-1001` },
