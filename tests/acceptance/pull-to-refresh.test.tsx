@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { HOUR_MS } from '@/domain/dates';
+
 import { seedUser } from '../support/admin';
 import { renderSignedInApp } from '../support/app';
 import { FIXED_DATE, setFixedDate } from '../support/fixedDate';
@@ -30,6 +32,17 @@ function waitForRefreshEnd() {
 }
 
 describe('pull to refresh', () => {
+  it('shows the indicator until the last sync time has advanced', async () => {
+    const device = await renderSyncedPlanning();
+    device.clock.advanceBy(HOUR_MS);
+
+    pullToRefresh();
+
+    expect(getRefreshControlProps().refreshing).toBe(true);
+    await waitForRefreshEnd();
+    expect(screen.getByText(/^Last synced 10:0/)).toBeOnTheScreen();
+  });
+
   it('ends and keeps the cached shifts when offline', async () => {
     const device = await renderSyncedPlanning();
     await act(async () => device.goOffline());
