@@ -90,6 +90,8 @@ export async function startEmulatorProxy({
         pendingDrop = null;
       }
       scheduleTransfer(() => {
+        // A reset during the delay has closed the connection.
+        if (target.destroyed) return;
         if (listenRequest === '' && LISTEN_POST_PATTERN.test(request)) keepUntilResponse(target);
         if (LISTEN_POST_PATTERN.test(listenRequest || request)) listenRequest += request;
         scheduler.scheduleRequest(request, target);

@@ -67,7 +67,6 @@ export function createRequestScheduler(projectId: string): RequestScheduler {
 
   return {
     scheduleRequest(request, target) {
-      if (target.destroyed) return;
       const targetIds = parseTargetIds(request, ADDED_TARGET_PATTERN);
       if (targetIds.length > 0) scheduleAttach(targetIds, target);
       else if (COMMIT_PATTERN.test(request)) scheduleCommit(projectId, target);
