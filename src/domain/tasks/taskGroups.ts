@@ -11,12 +11,13 @@ export interface TaskGroup {
 /** Sorts after every date. */
 const UNKNOWN_START_DATE = '9999';
 
+const { compare } = new Intl.Collator(undefined, { numeric: true });
+
 /** Groups `tasks` by project, earliest project first. A tick never changes the order. */
 export function groupTasksByProject(
   tasks: readonly Task[],
   projectsById: ReadonlyMap<string, Project>,
 ): TaskGroup[] {
-  const { compare } = new Intl.Collator(undefined, { numeric: true });
   const getSortKey = ({ projectId }: TaskGroup): string =>
     `${projectsById.get(projectId)?.startDate ?? UNKNOWN_START_DATE} ${projectId}`;
 

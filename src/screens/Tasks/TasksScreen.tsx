@@ -49,15 +49,23 @@ export function TasksScreen() {
         onRefresh={refresh}
         empty={
           <QueryState status={status} onRetry={refresh}>
-            <EmptyState
-              icon={ListChecks}
-              title={t('tasks.emptyTitle')}
-              message={t(filter === 'open' ? 'tasks.emptyOpenMessage' : 'tasks.emptyDoneMessage')}
-            />
+            <NoTasksState filter={filter} />
           </QueryState>
         }
       />
     </Screen>
+  );
+}
+
+function NoTasksState({ filter }: { filter: TaskFilter }) {
+  const { t } = useTranslation();
+
+  return (
+    <EmptyState
+      icon={ListChecks}
+      title={t('tasks.emptyTitle')}
+      message={t(filter === 'open' ? 'tasks.emptyOpenMessage' : 'tasks.emptyDoneMessage')}
+    />
   );
 }
 

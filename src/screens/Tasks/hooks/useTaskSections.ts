@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,6 +30,12 @@ export function useTaskSections(filter: TaskFilter): TaskSections {
     tasks.filter(({ assigneeId }) => assigneeId === userId || assigneeId === null),
   );
 
+  // Translating every section's count again would take a large share of a tick's render.
+  const formatCount = useMemo(
+    () => memoize((count: number) => t(`tasks.${filter}Count`, { count })),
+    [filter, t],
+  );
+
   const content = useMemo(() => {
     const getProject = (projectId: string): Project | undefined => projectsById.get(projectId);
     const pendingIds = new Set(pendingMutations.map(({ documentId }) => documentId));
@@ -40,13 +47,13 @@ export function useTaskSections(filter: TaskFilter): TaskSections {
       sections: groupTasksByProject(listedTasks, projectsById).map((group) => ({
         key: group.projectId,
         title: getProject(group.projectId)?.name ?? t('common.unknownProject'),
-        detail: t(`tasks.${filter}Count`, { count: group.tasks.filter(matchesFilter).length }),
+        detail: formatCount(group.tasks.filter(matchesFilter).length),
         items: group.tasks,
       })),
       openCount: ownTasks.length - doneCount,
       doneCount,
     };
-  }, [tasks, pendingMutations, projectsById, filter, userId, t]);
+  }, [tasks, pendingMutations, projectsById, filter, userId, formatCount, t]);
 
   const projectStatus = useSessionQuery('projects').status;
   return {
