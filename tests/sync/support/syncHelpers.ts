@@ -1,5 +1,6 @@
 import { HOUR_MS, toDatetime, toLocalDate } from '@/domain/dates';
 import type { User } from '@/domain/schemas/user';
+import { getCacheKeyPrefix } from '@/repositories/storageKeys';
 import { selectVisibleDocuments } from '@/store/documentSelectors';
 import type { SessionQueries } from '@/sync/queries';
 import type { UserSession } from '@/sync/userSession';
@@ -23,10 +24,18 @@ export function waitForFirstSync(session: UserSession) {
   return waitUntil(() => expect(session.store.getState().lastSyncedAt).not.toBeNull());
 }
 
-/** Signs `user` in on a new device and waits for the first complete sync. */
+/** Signs `user` in on a new device and waits until the first complete sync is on disk. */
 export async function startSyncedDevice(user: User) {
   const signedInDevice = await startSignedInDevice(user);
-  await waitForFirstSync(signedInDevice.session);
+  const { device, session } = signedInDevice;
+  await waitForFirstSync(session);
+  // A result is written in a later task than its snapshot.
+  const manifestKeys = Object.values(session.queries).map(
+    ({ key }) => `${getCacheKeyPrefix(user.id)}${key}/manifest`,
+  );
+  await waitUntil(() =>
+    expect([...device.storage.entries.keys()]).toEqual(expect.arrayContaining(manifestKeys)),
+  );
   return signedInDevice;
 }
 
