@@ -101,6 +101,7 @@ export const scenarios: Scenario[] = [
     },
   },
   { name: 'detail', ...DETAIL },
+  { name: 'detail-offline', ...DETAIL, isOffline: true },
   { name: 'detail-processed', link: 'showday://receipts/sam-lamps' },
   { name: 'detail-missing', link: 'showday://receipts/unknown' },
   { name: 'pdf', ...DETAIL, steps: openPdf },
@@ -137,6 +138,12 @@ export const scenarios: Scenario[] = [
     steps: ({ tap, t }) => tap(t('receipts.status.processed')),
   },
   { name: 'company-detail', ...COMPANY, steps: ({ tap }) => tap('Elektro Centrum') },
+  {
+    name: 'company-detail-offline',
+    ...COMPANY,
+    isOffline: true,
+    steps: ({ tap }) => tap('Elektro Centrum'),
+  },
   {
     name: 'company-empty',
     ...COMPANY,
